@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { roles } from './permissions';
+import { id } from './values';
+
+export const staffMemberSchema = z.object({
+  id,
+  businessId: id,
+  email: z.string(),
+  displayName: z.string(),
+  role: z.enum(roles),
+  branchIds: z.array(id),
+  status: z.enum(['invited', 'active', 'revoked']),
+});
+export type StaffMember = z.infer<typeof staffMemberSchema>;
