@@ -1,0 +1,33 @@
+import helmet from '@fastify/helmet';
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from './context';
+import { answerErrors } from './http/errors';
+import { guardRoutes } from './http/guard';
+import { describeApi } from './http/openapi';
+import { logRequests } from './http/request-log';
+import { registerRoutes } from './routes';
+
+const largestBodyBytes = 1024 * 1024;
+
+export function buildApp(context: Context, trustedProxies = 'loopback') {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({
+    loggerInstance,
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies,
+    bodyLimit: largestBodyBytes,
+    requestTimeout: 120_000,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  answerErrors(app);
+  logRequests(app);
+  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  describeApi(app);
+  app.register(async (api) => {
+    guardRoutes(api, context);
+    registerRoutes(api.withTypeProvider(), context);
+  });
+  return app;
+}

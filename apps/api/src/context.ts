@@ -1,0 +1,18 @@
+import type { Instant } from '@mohur/contract';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+import type { Mailer } from './mail/mailer';
+import type { AccessTokens } from './services/auth/access-tokens';
+
+/** The parts that an entry point hands to the server, the jobs and the services. */
+export interface Context {
+  database: Database;
+  pool: Pool;
+  clock: () => Instant;
+  logger: Logger;
+  mailer: Mailer;
+  accessTokens: AccessTokens;
+  platformApiKey: string;
+  publicUrl: string;
+}

@@ -1,0 +1,33 @@
+import { userInfo } from 'node:os';
+import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tables } from './tables';
+
+/** The pool or an open transaction. */
+export type Database = Kysely<Tables>;
+
+const { builtins, getTypeParser, setTypeParser } = pg.types;
+const parseTimestamp: (value: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
+setTypeParser(builtins.TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString());
+setTypeParser(builtins.DATE, (value) => value);
+setTypeParser(builtins.INT8, Number);
+setTypeParser(builtins.NUMERIC, Number);
+
+// pg reads its default user from USER, which service managers and containers often leave unset.
+pg.defaults.user ??= userInfo().username;
+
+export function connectDatabase(connectionString: string, logger?: Logger) {
+  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 3000 });
+
+  // Without listeners, a dropped connection would end the process. Its query fails by itself.
+  const noteDrop = (error: Error) => logger?.warn({ err: error }, 'database connection dropped');
+  pool.on('error', noteDrop);
+  pool.on('connect', (client) => client.on('error', noteDrop));
+
+  const database: Database = new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  return { database, pool };
+}

@@ -1,0 +1,74 @@
+import type {
+  ActivityAction,
+  ActivityChange,
+  ContentLanguage,
+  Instant,
+  OpeningPeriod,
+  Role,
+  StaffMember,
+} from '@mohur/contract';
+import type { Generated } from 'kysely';
+
+export interface AccountTables {
+  businesses: {
+    id: Generated<string>;
+    name: string;
+    logoUrl: string | null;
+    coverUrl: string | null;
+    categories: Generated<string[]>;
+    phone: string;
+    email: string;
+    website: string | null;
+    country: string;
+    currency: string;
+    defaultLanguage: ContentLanguage;
+    languages: ContentLanguage[];
+    active: Generated<boolean>;
+    createdAt: Instant;
+  };
+  branches: {
+    id: Generated<string>;
+    businessId: string;
+    name: string;
+    address: string;
+    timezone: string;
+    hours: Generated<OpeningPeriod[]>;
+    active: Generated<boolean>;
+    createdAt: Instant;
+  };
+  staff: {
+    id: Generated<string>;
+    businessId: string;
+    email: string;
+    displayName: Generated<string>;
+    role: Role;
+    status: StaffMember['status'];
+    passwordHash: string | null;
+    createdAt: Instant;
+  };
+  staffBranches: { businessId: string; staffId: string; branchId: string };
+  invitations: { id: Generated<string>; staffId: string; codeHash: string | null; expiresAt: Instant | null };
+  sessions: {
+    id: Generated<string>;
+    staffId: string;
+    tokenHash: string;
+    previousTokenHash: string | null;
+    expiresAt: Instant;
+  };
+  idempotencyKeys: {
+    businessId: string;
+    key: string;
+    fingerprint: string;
+    answer: Generated<unknown>;
+    createdAt: Instant;
+  };
+  activity: {
+    id: Generated<string>;
+    businessId: string;
+    staffId: string;
+    action: ActivityAction;
+    subject: string;
+    changes: ActivityChange[];
+    createdAt: Instant;
+  };
+}

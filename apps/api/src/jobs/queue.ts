@@ -1,0 +1,14 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import type { jobs } from '.';
+
+type Jobs = typeof jobs;
+
+/** Pass the transaction that made the work necessary, so the job exists exactly when the change does. */
+export async function enqueue<Name extends keyof Jobs>(
+  transaction: Database,
+  name: Name,
+  payload: Parameters<Jobs[Name]>[1],
+): Promise<void> {
+  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(transaction);
+}

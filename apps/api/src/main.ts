@@ -1,0 +1,47 @@
+import { pino } from 'pino';
+import { buildApp } from './app';
+import type { Context } from './context';
+import { connectDatabase } from './database/connection';
+import { hasPendingMigrations } from './database/migrator';
+import { startWorker } from './jobs/worker';
+import { createSmtpMailer } from './mail/mailer';
+import { createAccessTokens } from './services/auth/access-tokens';
+import { readSettings, serverSettings } from './settings';
+import { logSerializers } from './support/logging';
+import { systemClock } from './support/time';
+
+const settings = readSettings(serverSettings);
+const logger = pino({ serializers: logSerializers });
+
+const context: Context = {
+  ...connectDatabase(settings.DATABASE_URL, logger),
+  clock: systemClock,
+  logger,
+  mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
+  accessTokens: createAccessTokens(settings.JWT_SECRET),
+  platformApiKey: settings.PLATFORM_API_KEY,
+  publicUrl: settings.PUBLIC_URL,
+};
+
+function refuseToStart(reason: string): never {
+  logger.fatal(reason);
+  process.exit(1);
+}
+
+const isBehind = await hasPendingMigrations(context.database).catch((error: Error) =>
+  refuseToStart(`Can't use the database at DATABASE_URL: ${error.message}`),
+);
+if (isBehind) refuseToStart('The database is behind this version. Run `npm run migrate` first.');
+
+const app = buildApp(context, settings.TRUSTED_PROXIES);
+const worker = await startWorker(context);
+await app.listen({ host: settings.HOST, port: settings.PORT });
+
+async function drain() {
+  logger.info('draining');
+  await Promise.all([app.close(), worker.stop()]);
+  await context.pool.end();
+}
+
+process.once('SIGTERM', drain);
+process.once('SIGINT', drain);

@@ -1,0 +1,49 @@
+import {
+  cardEventSchema,
+  cardSchema,
+  cardsQuery,
+  idParams,
+  joinedCardSchema,
+  joinInput,
+  listedCardSchema,
+  lookupInput,
+  pageOf,
+  pageQuery,
+} from '@mohur/contract';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { listCardHistory } from '../services/cards/history';
+import { joinAtCounter } from '../services/cards/join';
+import { listCards, lookUpCard, readCard } from '../services/cards/read';
+
+export function cardRoutes(api: Api, context: Context) {
+  api.get('/cards', {
+    config: { permission: 'cards.serve' },
+    schema: { querystring: cardsQuery, response: { 200: pageOf(listedCardSchema) } },
+    handler: ({ member, query }) => listCards(context, member, query),
+  });
+
+  api.post('/cards', {
+    config: { permission: 'cards.serve' },
+    schema: { body: joinInput, response: { 200: joinedCardSchema } },
+    handler: ({ member, body }) => joinAtCounter(context, member, body),
+  });
+
+  api.post('/cards/lookup', {
+    config: { permission: 'cards.serve' },
+    schema: { body: lookupInput, response: { 200: cardSchema } },
+    handler: ({ member, body }) => lookUpCard(context, member, body),
+  });
+
+  api.get('/cards/:id', {
+    config: { permission: 'cards.serve' },
+    schema: { params: idParams, response: { 200: cardSchema } },
+    handler: ({ member, params }) => readCard(context, member, params.id),
+  });
+
+  api.get('/cards/:id/history', {
+    config: { permission: 'cards.serve' },
+    schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(cardEventSchema) } },
+    handler: ({ member, params, query }) => listCardHistory(context, member, params.id, query),
+  });
+}

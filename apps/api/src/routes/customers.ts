@@ -1,0 +1,19 @@
+import { correctCustomerInput, customerSchema, idParams, pageOf, searchQuery } from '@mohur/contract';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { correctCustomer } from '../services/customers/correct';
+import { listCustomers } from '../services/customers/read';
+
+export function customerRoutes(api: Api, context: Context) {
+  api.get('/customers', {
+    config: { permission: 'cards.serve' },
+    schema: { querystring: searchQuery, response: { 200: pageOf(customerSchema) } },
+    handler: ({ member, query }) => listCustomers(context, member, query),
+  });
+
+  api.patch('/customers/:id', {
+    config: { permission: 'cards.serve' },
+    schema: { params: idParams, body: correctCustomerInput, response: { 200: customerSchema } },
+    handler: ({ member, params, body }) => correctCustomer(context, member, params.id, body),
+  });
+}

@@ -1,0 +1,15 @@
+import { mailedCodeParams } from '@mohur/contract';
+import type { FastifyReply } from 'fastify';
+import type { Api } from '../http/api';
+import { invitationPage } from '../mail/invitation';
+
+const sendPage = (reply: FastifyReply, page: string) =>
+  reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
+
+export function mailedLinkRoutes(api: Api) {
+  api.get('/invite/:code', {
+    config: { permission: 'public' },
+    schema: { params: mailedCodeParams },
+    handler: ({ params }, reply) => sendPage(reply, invitationPage(params.code)),
+  });
+}

@@ -1,0 +1,27 @@
+import {
+  businessParams,
+  cardSchema,
+  customerParams,
+  joinedCardSchema,
+  pageOf,
+  pageQuery,
+  platformCardInput,
+} from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Api } from '../../http/api';
+import { joinFromPlatform } from '../../services/cards/join';
+import { listWallet } from '../../services/cards/read';
+
+export function platformCardRoutes(api: Api, context: Context) {
+  api.post('/cards', {
+    config: { permission: 'platform' },
+    schema: { params: businessParams, body: platformCardInput, response: { 200: joinedCardSchema } },
+    handler: ({ platform, body }) => joinFromPlatform(context, platform, body),
+  });
+
+  api.get('/customers/:customerId/cards', {
+    config: { permission: 'platform' },
+    schema: { params: customerParams, querystring: pageQuery, response: { 200: pageOf(cardSchema) } },
+    handler: ({ platform, params, query }) => listWallet(context, platform, params.customerId, query),
+  });
+}

@@ -1,0 +1,40 @@
+import {
+  atBranch,
+  cardSchema,
+  idParams,
+  listedRewardSchema,
+  pageOf,
+  requiredKeyHeaders,
+  rewardSchema,
+  rewardsQuery,
+} from '@mohur/contract';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { listRewards } from '../services/rewards/read';
+import { redeemReward, undoRedemption } from '../services/rewards/redeem';
+
+export function rewardRoutes(api: Api, context: Context) {
+  api.get('/rewards', {
+    config: { permission: 'cards.serve' },
+    schema: { querystring: rewardsQuery, response: { 200: pageOf(listedRewardSchema) } },
+    handler: ({ member, query }) => listRewards(context, member, query),
+  });
+
+  api.post('/rewards/:id/redeem', {
+    config: { permission: 'cards.serve' },
+    schema: {
+      params: idParams,
+      headers: requiredKeyHeaders,
+      body: atBranch,
+      response: { 200: rewardSchema },
+    },
+    handler: ({ member, params, body, headers }) =>
+      redeemReward(context, member, { rewardId: params.id, ...body }, headers['idempotency-key']),
+  });
+
+  api.post('/rewards/:id/undo', {
+    config: { permission: 'cards.serve' },
+    schema: { params: idParams, response: { 200: cardSchema } },
+    handler: ({ member, params }) => undoRedemption(context, member, params.id),
+  });
+}

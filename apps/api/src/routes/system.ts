@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { checkHealth } from '../services/health/check';
+
+export function systemRoutes(api: Api, context: Context) {
+  api.get('/health', {
+    config: { permission: 'public' },
+    schema: { response: { 200: z.object({ status: z.string() }) } },
+    handler: () => checkHealth(context),
+  });
+
+  api.get('/openapi.json', {
+    config: { permission: 'public' },
+    schema: { hide: true },
+    handler: async () => api.swagger(),
+  });
+}

@@ -1,0 +1,83 @@
+import type { CreateProgramInput, Program, UpdateProgramInput } from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { requireEveryBranch, type Member } from '../../support/access';
+import { changesBetween, recordActivity } from '../activity/record';
+import { readProgram } from './read';
+import { settleCards } from './target';
+
+async function assignBranches(transaction: Database, member: Member, programId: string, branchIds: string[]) {
+  requireEveryBranch(member, branchIds);
+  await transaction.deleteFrom('programBranches').where('programId', '=', programId).execute();
+  await transaction
+    .insertInto('programBranches')
+    .values(branchIds.map((branchId) => ({ businessId: member.businessId, programId, branchId })))
+    .execute();
+}
+
+/** Waits for the stamps in flight, which share this lock, and holds back new ones. */
+async function lockProgram(transaction: Database, member: Member, programId: string) {
+  await transaction
+    .selectFrom('programs')
+    .where('businessId', '=', member.businessId)
+    .where('id', '=', programId)
+    .forNoKeyUpdate()
+    .execute();
+  return readProgram(transaction, member, programId);
+}
+
+export function createProgram(
+  context: Context,
+  member: Member,
+  { branchIds, ...fields }: CreateProgramInput,
+): Promise<Program> {
+  return context.database.transaction().execute(async (transaction) => {
+    const now = context.clock();
+    const { id } = await transaction
+      .insertInto('programs')
+      .values({ ...fields, businessId: member.businessId, createdAt: now })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await assignBranches(transaction, member, id, branchIds);
+    await recordActivity(transaction, member, { action: 'program_created', subject: fields.name, at: now });
+    return readProgram(transaction, member, id);
+  });
+}
+
+export function updateProgram(
+  context: Context,
+  member: Member,
+  programId: string,
+  { branchIds, ...fields }: UpdateProgramInput,
+): Promise<Program> {
+  return context.database.transaction().execute(async (transaction) => {
+    const before = await lockProgram(transaction, member, programId);
+    requireEveryBranch(member, before.branchIds);
+    const now = context.clock();
+
+    await transaction
+      .updateTable('programs')
+      .set({ name: before.name, ...fields })
+      .where('id', '=', programId)
+      .execute();
+    if (branchIds) await assignBranches(transaction, member, programId, branchIds);
+
+    const after = await readProgram(transaction, member, programId);
+    if (after.stampsRequired < before.stampsRequired) await settleCards(transaction, after, now);
+
+    const changes = changesBetween(before, after, [
+      'name',
+      'stampsRequired',
+      'rewardText',
+      'rewardValidityDays',
+      'status',
+    ]);
+    await recordActivity(transaction, member, {
+      action: 'program_changed',
+      subject: after.name,
+      changes,
+      at: now,
+    });
+    return after;
+  });
+}

@@ -1,0 +1,64 @@
+import type { Instant, ListedReward, Page, Reward, RewardsQuery, RewardStatus } from '@mohur/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import type { Actor } from '../../support/access';
+import { newestFirst, readPage } from '../../support/paging';
+import { notFound } from '../../support/refusal';
+import { runsAtAny } from '../programs/read';
+import { isOverdue } from './expire';
+
+const mostRewardsOnCard = 50;
+
+const statusAt = (now: Instant) =>
+  sql<RewardStatus>`case when ${isOverdue(now)} then 'expired' else rewards.status end`;
+
+function selectRewards(database: Database, actor: Actor, now: Instant) {
+  return database
+    .selectFrom('rewards')
+    .select(['rewards.id', 'cardId', 'customerId', 'programId', 'rewardText', 'issuedAt', 'expiresAt'])
+    .select(['usedAt', 'usedBranchId', 'usedByStaffId', statusAt(now).as('status')])
+    .where('rewards.businessId', '=', actor.businessId);
+}
+
+function hideOtherBranch<Shown extends Reward>(actor: Actor, reward: Shown): Shown {
+  const usedElsewhere = reward.usedBranchId !== null && !actor.branchIds.includes(reward.usedBranchId);
+  return usedElsewhere ? { ...reward, usedBranchId: null, usedByStaffId: null } : reward;
+}
+
+export function readReward(
+  database: Database,
+  actor: Actor,
+  rewardId: string,
+  now: Instant,
+): Promise<Reward> {
+  return selectRewards(database, actor, now).where('id', '=', rewardId).executeTakeFirstOrThrow(notFound);
+}
+
+/** Available rewards come first, the soonest to expire on top, and then the latest of the rest. */
+export async function readCardRewards(database: Database, actor: Actor, cardId: string, now: Instant) {
+  const rewards = await selectRewards(database, actor, now)
+    .where('cardId', '=', cardId)
+    .orderBy(sql`case when ${statusAt(now)} = 'available' then coalesce(expires_at, 'infinity') end`)
+    .orderBy('issuedAt', 'desc')
+    .limit(mostRewardsOnCard)
+    .execute();
+  return rewards.map((reward) => hideOtherBranch(actor, reward));
+}
+
+export async function listRewards(
+  context: Context,
+  actor: Actor,
+  query: RewardsQuery,
+): Promise<Page<ListedReward>> {
+  const now = context.clock();
+  let rewards = selectRewards(context.database, actor, now)
+    .innerJoin('customers', 'customers.id', 'rewards.customerId')
+    .select('customers.displayName as customerName')
+    .where('customers.erasedAt', 'is', null)
+    .where(runsAtAny('rewards.programId', actor.branchIds));
+  if (query.status) rewards = rewards.where(statusAt(now), '=', query.status);
+
+  const page = await readPage(rewards, query, newestFirst('rewards.issuedAt'));
+  return { ...page, items: page.items.map((reward) => hideOtherBranch(actor, reward)) };
+}

@@ -1,0 +1,36 @@
+import type { Instant, LocalDate, WallTime } from '@mohur/contract';
+import { Temporal } from 'temporal-polyfill';
+
+export const systemClock = (): Instant => new Date().toISOString();
+
+/** Moves an instant by elapsed time, where a day is always 24 hours. */
+export function addTime(instant: Instant, { days = 0, hours = 0, minutes = 0, seconds = 0 }): Instant {
+  const totalSeconds = ((days * 24 + hours) * 60 + minutes) * 60 + seconds;
+  return new Date(Date.parse(instant) + totalSeconds * 1000).toISOString();
+}
+
+export const inZone = (instant: Instant, timezone: string) =>
+  Temporal.Instant.fromEpochMilliseconds(Date.parse(instant)).toZonedDateTimeISO(timezone);
+
+export const toInstant = (moment: Temporal.ZonedDateTime): Instant =>
+  new Date(moment.epochMilliseconds).toISOString();
+
+export const wallTimeAt = (instant: Instant, timezone: string): WallTime =>
+  inZone(instant, timezone).toPlainDateTime().toString({ smallestUnit: 'minute' });
+
+export const localDateAt = (instant: Instant, timezone: string): LocalDate =>
+  inZone(instant, timezone).toPlainDate().toString();
+
+/** `from` is inside the span and `until` is not. */
+export interface Span {
+  from: Instant;
+  until: Instant;
+}
+
+export function localDaySpan(date: LocalDate, timezone: string): Span {
+  const day = Temporal.PlainDate.from(date);
+  return {
+    from: toInstant(day.toZonedDateTime(timezone)),
+    until: toInstant(day.add({ days: 1 }).toZonedDateTime(timezone)),
+  };
+}

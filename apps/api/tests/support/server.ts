@@ -1,0 +1,33 @@
+import { runOnce } from 'graphile-worker';
+import { afterAll, beforeEach, inject } from 'vitest';
+import { devJwtSecret } from '../../../../dev/secrets';
+import { startTestServer } from '../../../../dev/testing/test-server';
+import { workerOptions } from '../../src/jobs/worker';
+import { createAccessTokens } from '../../src/services/auth/access-tokens';
+import { addTime } from '../../src/support/time';
+
+const wednesdayNoonInBaku = '2027-03-10T08:00:00.000Z';
+
+/** Stands still until a test moves it. */
+export const clock = {
+  now: wednesdayNoonInBaku,
+  set: (instant) => void (clock.now = new Date(instant).toISOString()),
+  advance: (duration) => clock.set(addTime(clock.now, duration)),
+};
+
+// Access tokens don't age with that clock, so a test can jump weeks without signing in again.
+const tokens = createAccessTokens(devJwtSecret);
+const accessTokens = {
+  issue: (sessionId) => tokens.issue(sessionId, new Date().toISOString()),
+  read: (token) => tokens.read(token, new Date().toISOString()),
+};
+
+export const server = await startTestServer({
+  template: inject('template'),
+  parts: { clock: () => clock.now, accessTokens },
+});
+
+export const runQueuedJobs = () => runOnce(workerOptions(server.context));
+
+beforeEach(() => clock.set(wednesdayNoonInBaku));
+afterAll(() => server.stop());

@@ -1,0 +1,2 @@
+export const devPlatformKey = 'platform-key-for-development-only';
+export const devJwtSecret = 'token-secret-for-development-only';
