@@ -40,7 +40,8 @@ export async function readCardRewards(database: Database, actor: Actor, cardId: 
   const rewards = await selectRewards(database, actor, now)
     .where('cardId', '=', cardId)
     .orderBy(sql`case when ${statusAt(now)} = 'available' then coalesce(expires_at, 'infinity') end`)
-    .orderBy('issuedAt', 'desc')
+    .orderBy(sql`coalesce(used_at, expires_at)`, 'desc')
+    .orderBy('id')
     .limit(mostRewardsOnCard)
     .execute();
   return rewards.map((reward) => hideOtherBranch(actor, reward));
