@@ -1,0 +1,46 @@
+import type { FieldValues } from 'react-hook-form';
+import { Chip, Inline, type Choice } from '../ui';
+import { Field, useField, type FieldProps } from './Field';
+
+type ChoiceValue = string | number | boolean | null;
+
+interface Props<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
+  choices: Choice<ChoiceValue>[];
+}
+
+export function ChoiceField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const { value: chosen, onChange, frame } = useField(props);
+  return (
+    <Field {...frame}>
+      <Inline gap="small" wrap role="radiogroup">
+        {props.choices.map(({ value, ...chip }) => (
+          <Chip key={String(value)} {...chip} selected={value === chosen} onPress={() => onChange(value)} />
+        ))}
+      </Inline>
+    </Field>
+  );
+}
+
+export function MultipleChoiceField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
+  const field = useField(props);
+  const chosen: ChoiceValue[] = field.value;
+
+  const toggle = (value: ChoiceValue) =>
+    field.onChange(chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value]);
+
+  return (
+    <Field {...field.frame}>
+      <Inline gap="small" wrap>
+        {props.choices.map(({ value, ...chip }) => (
+          <Chip
+            key={String(value)}
+            {...chip}
+            role="checkbox"
+            selected={chosen.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </Inline>
+    </Field>
+  );
+}

@@ -1,0 +1,71 @@
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAskBeforeLeaving } from '../../hooks/forms';
+import { announceProblem, announceSuccess } from '../../lib/announcements';
+import { refusalOf } from '../../lib/api/failures';
+import { goBack } from '../../lib/navigation';
+import { Button, Screen, ScrollBody, type ScreenProps } from '../ui';
+
+interface Props<Values extends FieldValues, Output, Result> extends ScreenProps {
+  form: UseFormReturn<Values, unknown, Output>;
+  save: Pick<UseMutationResult<Result>, 'isPending' | 'isSuccess' | 'data' | 'error'> & {
+    mutate: (output: NoInfer<Output>) => void;
+  };
+  submitLabel?: string;
+  /** Asked after validation. Saving goes ahead if it resolves to true. */
+  shouldSave?: (output: Output) => Promise<boolean>;
+  /** By default, says "Saved" and goes back. */
+  onSaved?: (result: Result) => void;
+}
+
+export function FormScreen<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
+  const { form, save, submitLabel, shouldSave, onSaved, footer, children, ...frame } = props;
+  const { t } = useTranslation();
+  // Reading dirtyFields is also what lets react-hook-form keep them when fresher values arrive.
+  const { isDirty, dirtyFields, isSubmitting } = useFormState({ control: form.control });
+  useAskBeforeLeaving(isDirty && Object.keys(dirtyFields).length > 0 && !save.isSuccess);
+
+  const finish = useEffectEvent(() => {
+    if (onSaved) return onSaved(save.data as Result);
+    announceSuccess(t('common.saved'));
+    goBack();
+  });
+
+  // Leaves from an effect, after the render that lifted the question about discarding changes.
+  useEffect(() => {
+    if (save.isSuccess) finish();
+  }, [save.isSuccess]);
+
+  useEffect(() => {
+    for (const [name, message] of Object.entries(refusalOf(save.error)?.fields ?? {})) {
+      form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
+    }
+  }, [form, save.error]);
+
+  const submit = form.handleSubmit(
+    async (output) => {
+      if (!shouldSave || (await shouldSave(output))) save.mutate(output);
+    },
+    () => announceProblem(t('errors.invalid_input')),
+  );
+
+  return (
+    <Screen
+      {...frame}
+      footer={
+        <>
+          {footer}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            busy={isSubmitting || save.isPending}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <ScrollBody>{children}</ScrollBody>
+    </Screen>
+  );
+}

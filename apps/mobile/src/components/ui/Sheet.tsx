@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Modal from 'react-native-modal';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, space } from '../../theme';
+import { IconButton } from './IconButton';
+import { Column, Inline } from './Layout';
+import { Text } from './Text';
+import { ToastOutlet } from './ToastHost';
+
+interface Props {
+  title: string;
+  isOpen: boolean;
+  onClose: () => void;
+  /** Once it has gone. Open another sheet from here: iOS shows one at a time. */
+  onClosed?: () => void;
+  /** Fills the screen, for a list that scrolls by itself. */
+  holdsList?: boolean;
+  toolbar?: ReactNode;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Sheet({ title, isOpen, onClose, onClosed, holdsList, toolbar, footer, children }: Props) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      onBackdropPress={onClose}
+      onBackButtonPress={onClose}
+      onModalWillShow={Keyboard.dismiss}
+      onModalHide={() => onClosed?.()}
+      deviceHeight={frame.height}
+      backdropColor={colors.navy}
+      backdropOpacity={0.5}
+      animationInTiming={220}
+      animationOutTiming={180}
+      backdropTransitionOutTiming={1}
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, { paddingTop: insets.top + space.section }]}
+      >
+        <View
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, holdsList && styles.fill, { paddingBottom: insets.bottom }]}
+        >
+          <Column style={styles.header}>
+            <Inline>
+              <Text variant="section" role="heading" fill>
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </Inline>
+            {toolbar}
+          </Column>
+          {holdsList ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+      {isOpen && <ToastOutlet />}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  fill: { flex: 1 },
+  header: { padding: space.margin, paddingBottom: space.small },
+  content: {
+    gap: space.margin,
+    paddingHorizontal: space.margin,
+    paddingTop: space.tight,
+    paddingBottom: space.margin,
+  },
+  footer: {
+    gap: space.small,
+    paddingHorizontal: space.margin,
+    paddingTop: space.tight,
+    paddingBottom: space.margin,
+  },
+});

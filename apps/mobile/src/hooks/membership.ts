@@ -1,0 +1,52 @@
+import { can, type BranchSummary, type Membership, type Permission } from '@mohur/contract';
+import { useQuery } from '@tanstack/react-query';
+import { api } from '../lib/api/client';
+import { queryClient } from '../lib/api/query-client';
+import { keepMembership } from '../lib/session';
+import { usePreferences } from '../stores/preferences';
+import { useSession } from '../stores/session';
+
+export function useMembership(): Membership {
+  const membership = useSession((session) => session.membership);
+  if (!membership) throw new Error('This screen needs someone signed in.');
+  return membership;
+}
+
+export const useCan = (permission: Permission) => can(useMembership().role, permission);
+
+export const useActiveBranches = () => useMembership().branches.filter((branch) => branch.active);
+
+/** The remembered branch while it is still the member's, and otherwise their first. */
+export function useCurrentBranch(): BranchSummary | undefined {
+  const branches = useActiveBranches();
+  const branchId = usePreferences((preferences) => preferences.branchId);
+  return branches.find((branch) => branch.id === branchId) ?? branches[0];
+}
+
+function hasLostAccess(before: Membership, after: Membership) {
+  return (
+    before.role !== after.role || before.staff.branchIds.some((id) => !after.staff.branchIds.includes(id))
+  );
+}
+
+/** Call after changing the business, its branches or one's own account. */
+export async function reloadMembership(signal?: AbortSignal) {
+  const membership = await api.get<Membership>('/me', {}, signal);
+  const before = useSession.getState().membership;
+  await keepMembership(membership);
+  if (before && hasLostAccess(before, membership)) {
+    void queryClient.resetQueries({ predicate: (query) => !query.meta?.background });
+  }
+  return membership;
+}
+
+/** Follows changes that an owner makes to this member's role and branches. */
+export function useMembershipWatch() {
+  useQuery({
+    queryKey: ['/me'],
+    queryFn: ({ signal }) => reloadMembership(signal),
+    refetchInterval: 60_000,
+    notifyOnChangeProps: [],
+    meta: { background: true },
+  });
+}

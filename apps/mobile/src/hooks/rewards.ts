@@ -1,0 +1,9 @@
+import type { ListedReward, Reward, RewardStatus } from '@mohur/contract';
+import { useAction, useList, usePostOnce } from './requests';
+
+export const useRewards = (status: RewardStatus) => useList<ListedReward>('/rewards', { params: { status } });
+
+export function useRedeem(rewardId: string) {
+  const postOnce = usePostOnce();
+  return useAction((branchId: string) => postOnce<Reward>(`/rewards/${rewardId}/redeem`, { branchId }));
+}

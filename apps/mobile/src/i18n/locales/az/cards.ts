@@ -1,0 +1,35 @@
+import type * as en from '../en/cards';
+
+export const cards: typeof en.cards = {
+  title: 'Müştəri kartları',
+  search: 'Ad və ya telefon',
+  progress: '{{stampsRequired}} möhürdən {{stamps}}',
+  lastVisit: 'Son gəliş: {{when}}',
+  emptyTitle: 'Hələ kart yoxdur',
+  emptyMessage:
+    'Müştərini kassada adı və telefonu ilə əlavə edin. Müştəri tətbiqində açılan kartlar da burada görünür.',
+  join: 'Yeni müştəri',
+  joinFirst: 'İlk müştərini əlavə et',
+  name: 'Ad',
+  phone: 'Telefon',
+  phoneHint: 'Kart bu nömrə ilə müştəri tətbiqində görünəcək.',
+  program: 'Proqram',
+  create: 'Kart yarat',
+  joined: 'Kart yaradıldı',
+  alreadyJoined: '{{name}} artıq bu karta sahibdir.',
+  code: 'QR kod',
+  codeHint: 'Müştəri bunun şəklini çəkə bilər və ya siz ona göndərə bilərsiniz.',
+  customerDetails: 'Müştəri məlumatları',
+  history: 'Tarixçə',
+  anotherBranch: 'başqa filial',
+  undo: 'Geri al',
+  keep: 'Qalsın',
+  undone: 'Geri alınıb',
+  events: {
+    joined: 'Qoşuldu',
+    stamp_one: '{{count}} möhür',
+    stamp_other: '{{count}} möhür',
+    reward: 'Qazanıldı: {{reward}}',
+    redemption: 'Verildi: {{reward}}',
+  },
+};

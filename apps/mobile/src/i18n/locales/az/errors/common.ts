@@ -1,0 +1,18 @@
+export const commonErrors = {
+  unreadable_request: 'Sorğunu oxumaq mümkün olmadı.',
+  forbidden: 'Rolunuz buna icazə vermir.',
+  not_found: 'Tapılmadı. Silinmiş ola bilər.',
+  too_large: 'Göndərmək üçün çox böyükdür.',
+  invalid_input: 'Bəzi məlumatları düzəltmək lazımdır.',
+  idempotency_key_reused: 'Bu sorğu açarı artıq başqa əməliyyat üçün istifadə olunub.',
+  too_many_attempts: 'Həddindən çox cəhd edildi. {{minutes}} dəqiqə sonra yenidən yoxlayın.',
+  internal_error: 'Bizim tərəfdə xəta baş verdi.',
+  unavailable: 'Hazırda serverlə əlaqə yoxdur.',
+  not_signed_in: 'Yenidən daxil olun.',
+  wrong_credentials: 'E-poçt və ya şifrə yanlışdır.',
+  no_active_business: 'Aktiv biznes hesabı yoxdur.',
+  invitation_invalid: 'Dəvət kodu səhvdir, istifadə olunub və ya vaxtı bitib. Yenisini istəyin.',
+  email_in_use: 'Bu e-poçtun başqa biznesdə hesabı var.',
+  branch_forbidden: 'Bu, işləmədiyiniz filiala aiddir.',
+  branch_inactive: 'Bu filial deaktiv edilib.',
+};

@@ -1,0 +1,17 @@
+export const loyaltyErrors = {
+  card_not_found: 'Bu kod sizin loyallıq kartlarınıza aid deyil.',
+  phone_invalid: 'Bu, telefon nömrəsinə oxşamır.',
+  phone_taken: 'Bu nömrə başqa müştəriyə aiddir.',
+  phone_verified: 'Bu müştəri nömrəsini öz tətbiqində dəyişir.',
+  program_not_at_branch: 'Bu proqram bu filialda aktiv deyil',
+  program_not_active: 'Bu proqramda möhür vurulmur və yeni kart açılmır.',
+  reward_used: 'Bu hədiyyə artıq verilib.',
+  reward_expired: 'Bu hədiyyənin vaxtı bitib.',
+  reward_not_used: 'Bu hədiyyə hələ verilməyib.',
+  stamp_too_soon: 'Bu karta indicə möhür vurulub.',
+  already_undone: 'Bu əməliyyat artıq geri alınıb.',
+  undo_not_latest: 'Yalnız kartın son möhürünü geri almaq olar.',
+  undo_reward_used: 'Bu möhürlə qazanılan hədiyyə verilib. Əvvəlcə onu geri alın.',
+  undo_target_lowered: 'O vaxtdan bəri proqramda möhür sayı azaldılıb, ona görə bu möhürü geri almaq olmur.',
+  undo_needs_manager: 'Öz əməliyyatınızı on dəqiqə ərzində geri ala bilərsiniz. Menecerə müraciət edin.',
+};

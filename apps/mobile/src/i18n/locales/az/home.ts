@@ -1,0 +1,10 @@
+import type * as en from '../en/home';
+
+export const home: typeof en.home = {
+  stamps: 'Möhürlər',
+  redemptions: 'Verilən hədiyyələr',
+  scan: 'Kartı skan et',
+  scanHint: 'Möhür vurun və ya hədiyyə verin',
+  shortcuts: 'Qısa yollar',
+  findCustomer: 'Müştəri axtar',
+};

@@ -1,0 +1,18 @@
+import type * as en from '../en/navigation';
+
+export const navigation: typeof en.navigation = {
+  home: 'Əsas',
+  scan: 'Skan',
+  more: 'Digər',
+  customers: 'Müştərilər',
+  grow: 'İnkişaf',
+  account: 'Hesab',
+  currentBranch: 'Filial: {{name}}',
+  chooseBranch: 'Filial seçin',
+  noBranchTitle: 'Hələ filial yoxdur',
+  noBranchMessage: 'Aktiv filialınız yoxdur. Sahibkardan sizi filiala təyin etməsini xahiş edin.',
+  noAccess: 'İcazə yoxdur',
+  notAllowedTitle: 'Bu bölmə rolunuza aid deyil',
+  notAllowedMessage: 'Lazımdırsa, sahibkara müraciət edin.',
+  goHome: 'Əsas səhifəyə keç',
+};

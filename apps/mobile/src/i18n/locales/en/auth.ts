@@ -1,0 +1,23 @@
+export const auth = {
+  tagline: 'Stamps, orders and reservations, in one hand.',
+  email: 'Email',
+  password: 'Password',
+  signIn: 'Sign in',
+  sessionExpired: 'Your session has ended. Sign in to carry on where you were.',
+  haveInvitation: 'I have an invitation',
+  invitationTitle: 'Join your team',
+  invitationMessage: 'Enter the code from your invitation email, then choose your name and password.',
+  invitationCode: 'Invitation code',
+  yourName: 'Your name',
+  newPassword: 'New password',
+  passwordHint: 'At least 8 characters.',
+  join: 'Join',
+  noBusinessTitle: 'No active business account',
+  noBusinessMessage:
+    'If you work here, ask the owner to invite you again. If you are the owner, contact the Mohur representative who set up your account.',
+  backToSignIn: 'Back to sign in',
+  signOut: 'Sign out',
+  signOutAction: 'Yes, sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'Saved lists are removed from this phone. You will need your password to come back.',
+};

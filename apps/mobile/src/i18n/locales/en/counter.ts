@@ -1,0 +1,53 @@
+export const scan = {
+  aim: "Point at the customer's QR code",
+  paused: 'Scanning is paused',
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  enterCode: 'Enter code',
+  useCamera: 'Camera',
+  code: 'Card code',
+  codeHint: 'The ten characters under the QR code.',
+  findCard: 'Find card',
+  cameraDenied: 'The camera is off for Mohur. Allow it in Settings to scan cards.',
+  offline: "You're offline. Stamping and redeeming are off until you reconnect.",
+  customer: 'Customer',
+  next: 'Next customer',
+  completed: 'Card complete!',
+  earned_one: '{{name}} earned a reward',
+  earned_other: '{{name}} earned {{count}} rewards',
+};
+
+export const stamps = {
+  count: 'Stamps',
+  add_one: 'Add stamp',
+  add_other: 'Add {{count}} stamps',
+  added_one: 'Stamp added',
+  added_other: '{{count}} stamps added',
+  unanswered: "We didn't hear back. Trying again is safe: it can't stamp twice.",
+  tryAgain: 'Try again',
+  undoTitle: 'Undo this stamp?',
+  undoMessage: 'The card goes back to how it was, and any reward that this stamp earned is withdrawn.',
+  undo: 'Undo stamp',
+  undone: 'Stamp undone',
+};
+
+export const rewards = {
+  title: 'Rewards',
+  statuses: { available: 'Available', used: 'Used', expired: 'Expired' },
+  until: 'Until {{date}}',
+  neverExpires: 'Never expires',
+  redeem: 'Redeem reward',
+  redeemed: 'Redeemed: {{reward}}',
+  showEarlier_one: '{{count}} earlier reward',
+  showEarlier_other: '{{count}} earlier rewards',
+  undoTitle: 'Undo this redemption?',
+  undoMessage: 'The customer gets the reward back, with the same expiry date.',
+  undo: 'Undo redemption',
+  undone: 'Redemption undone',
+  emptyTitles: {
+    available: 'No rewards waiting',
+    used: 'No rewards used yet',
+    expired: 'No expired rewards',
+  },
+  emptyMessage: 'A customer earns a reward by filling a card with stamps.',
+};

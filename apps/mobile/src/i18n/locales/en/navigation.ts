@@ -1,0 +1,16 @@
+export const navigation = {
+  home: 'Home',
+  scan: 'Scan',
+  more: 'More',
+  customers: 'Customers',
+  grow: 'Grow',
+  account: 'Account',
+  currentBranch: 'Branch: {{name}}',
+  chooseBranch: 'Choose a branch',
+  noBranchTitle: 'No branch yet',
+  noBranchMessage: 'You have no active branch. Ask an owner to give you one.',
+  noAccess: 'No access',
+  notAllowedTitle: "This isn't part of your role",
+  notAllowedMessage: 'Ask an owner if you need it.',
+  goHome: 'Go to Home',
+};

@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import { expo } from '../../../app.json';
+import { refusalOf } from './failures';
+import { cacheLifetime } from './query-client';
+
+// Android reads a stored value through a 2 MB window, and a character can take three bytes.
+const mostCharacters = 600_000;
+
+type StoredQuery = PersistedClient['clientState']['queries'][number];
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  data instanceof Object && 'pageParams' in data;
+
+function toStored(query: StoredQuery): StoredQuery {
+  const { data } = query.state;
+  const kept = isPaged(data)
+    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
+    : data;
+  return {
+    ...query,
+    state: { ...query.state, data: kept, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Keeps the most recent answers that fit, and of a list only its first page. */
+export function serializeCache(client: PersistedClient): string {
+  const newestFirst = client.clientState.queries
+    .map(toStored)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  const queries: StoredQuery[] = [];
+  let room = mostCharacters;
+  for (const query of newestFirst) {
+    const { length } = JSON.stringify(query);
+    if (length > room) continue;
+    queries.push(query);
+    room -= length;
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+export const storedCache = {
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'mohur.cache',
+    serialize: serializeCache,
+  }),
+  maxAge: cacheLifetime,
+  buster: expo.version,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ state, meta }: Query) =>
+      state.data !== undefined && !meta?.background && !refusalOf(state.error),
+  },
+};

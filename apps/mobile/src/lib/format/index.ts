@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './lists';
+export * from './numbers';
+export * from './people';

@@ -1,0 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export const appLanguages = ['az', 'en'] as const;
+export type AppLanguage = (typeof appLanguages)[number];
+
+interface Preferences {
+  language: AppLanguage;
+  branchId: string | null;
+}
+
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({ language: getLocales()[0].languageCode === 'az' ? 'az' : 'en', branchId: null }),
+    {
+      name: 'mohur.preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
+);
