@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardRow } from '../../../src/components/cards/CardRow';
+import { AddButton, EmptyState, NoMatches, PagedList, Screen, SearchBar } from '../../../src/components/ui';
+import { useCards } from '../../../src/hooks/cards';
+
+export default function CardsScreen() {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const cards = useCards(search);
+
+  const noCards = (
+    <EmptyState
+      icon="card-outline"
+      title={t('cards.emptyTitle')}
+      message={t('cards.emptyMessage')}
+      action={{ label: t('cards.joinFirst'), onPress: () => router.push('/cards/new') }}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('cards.title')}
+      action={<AddButton href="/cards/new" label={t('cards.join')} />}
+      toolbar={<SearchBar label={t('cards.search')} onSearch={setSearch} />}
+    >
+      <PagedList
+        query={cards}
+        renderItem={(card) => <CardRow card={card} />}
+        empty={search ? <NoMatches /> : noCards}
+      />
+    </Screen>
+  );
+}

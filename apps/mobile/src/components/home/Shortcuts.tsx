@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { Destinations } from '../navigation/Destinations';
+
+export function Shortcuts() {
+  const { t } = useTranslation();
+  return (
+    <Destinations
+      title={t('home.shortcuts')}
+      rows={[
+        { label: t('cards.join'), icon: 'person-add-outline', href: '/cards/new', permission: 'cards.serve' },
+        { label: t('home.findCustomer'), icon: 'search-outline', href: '/cards', permission: 'cards.serve' },
+      ]}
+    />
+  );
+}

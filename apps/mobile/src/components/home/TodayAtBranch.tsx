@@ -1,0 +1,42 @@
+import type { BranchSummary } from '@mohur/contract';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '../../hooks/home';
+import { formatLongDate, formatNumber } from '../../lib/format';
+import { Caption, Figure, FigureGrid, QueryView, ScrollBody, Section } from '../ui';
+import { ScanShortcut } from './ScanShortcut';
+import { Shortcuts } from './Shortcuts';
+
+export function TodayAtBranch({ branch }: { branch: BranchSummary }) {
+  const { t } = useTranslation();
+  const query = useToday(branch.id);
+
+  return (
+    <ScrollBody onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(today) => (
+          <Section title={t('common.today')} action={<Caption>{formatLongDate(today.date)}</Caption>}>
+            <FigureGrid>
+              <Figure
+                label={t('home.stamps')}
+                value={formatNumber(today.stamps)}
+                icon="ribbon-outline"
+                tone="gold"
+                onPress={() => router.push('/cards')}
+              />
+              <Figure
+                label={t('home.redemptions')}
+                value={formatNumber(today.redemptions)}
+                icon="gift-outline"
+                tone="gold"
+                onPress={() => router.push('/rewards')}
+              />
+            </FigureGrid>
+          </Section>
+        )}
+      </QueryView>
+      <ScanShortcut />
+      <Shortcuts />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,35 @@
+import type { StampResult } from '@mohur/contract';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { dotted } from '../../lib/format';
+import { colors, radius, space } from '../../theme';
+import { UndoButton } from '../cards/UndoButton';
+import { Caption, Column, Icon, Inline, Text } from '../ui';
+
+export function LastStamp({
+  result: { card, stamp },
+  onUndone,
+}: {
+  result: StampResult;
+  onUndone: () => void;
+}) {
+  const { t } = useTranslation();
+  return (
+    <Inline gap="small" role="alert" style={styles.receipt}>
+      <Icon name="checkmark-circle" size={30} color="success" />
+      <Column gap="none" fill>
+        <Text variant="strong" numberOfLines={1}>
+          {card.customer.displayName}
+        </Text>
+        <Caption color="success">
+          {dotted(t('stamps.added', { count: stamp.count }), `${card.stamps}/${card.program.stampsRequired}`)}
+        </Caption>
+      </Column>
+      <UndoButton kind="stamp" subjectId={stamp.id} onUndone={onUndone} />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  receipt: { padding: space.gap, borderRadius: radius.card, backgroundColor: colors.successTint },
+});
