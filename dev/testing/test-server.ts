@@ -50,8 +50,8 @@ export async function startTestServer(options: { template?: string; parts?: Part
 }
 
 /** A test server whose jobs run by themselves, as they do in production. */
-export async function startLiveTestServer() {
-  const server = await startTestServer();
+export async function startLiveTestServer(parts?: Partial<Context>) {
+  const server = await startTestServer({ parts });
   const worker = await startWorker(server.context);
   return { ...server, stop: () => worker.stop().then(server.stop) };
 }

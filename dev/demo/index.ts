@@ -1,0 +1,20 @@
+import { sql } from 'kysely';
+import type { Context } from '../../apps/api/src/context';
+import { demoBusinessId, seedBusiness, seedInactiveBusiness } from './business';
+import { seedLoyalty } from './loyalty';
+
+export async function seedDemoOnce(context: Context) {
+  const seeded = await context.database
+    .selectFrom('businesses')
+    .select('id')
+    .where('id', '=', demoBusinessId)
+    .executeTakeFirst();
+  if (seeded) return;
+
+  await context.database.transaction().execute(async (transaction) => {
+    const stage = await seedBusiness(transaction, context.clock());
+    await seedInactiveBusiness(stage);
+    await seedLoyalty(stage);
+  });
+  await sql`analyze`.execute(context.database);
+}

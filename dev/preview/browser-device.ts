@@ -1,0 +1,30 @@
+import { phone, type Device } from '../../apps/mobile/src/lib/device';
+import { PasteCamera } from './PasteCamera';
+
+/** Set from the browser's console or by a journey, such as `localStorage['preview.camera'] = 'denied'`. */
+const setting = (name: string) => localStorage.getItem(`preview.${name}`);
+
+function download(name: string, href: string) {
+  Object.assign(document.createElement('a'), { download: name, href }).click();
+}
+
+function watchNetwork(_apiUrl: string, onChange: (hasNetwork: boolean) => void) {
+  const listeners = new AbortController();
+  window.addEventListener('online', () => onChange(true), listeners);
+  window.addEventListener('offline', () => onChange(false), listeners);
+  return () => listeners.abort();
+}
+
+export const browser: Device = {
+  ...phone,
+  apiUrl: setting('apiUrl') ?? phone.apiUrl,
+  tokenStorage: {
+    read: async () => JSON.parse(setting('tokens') ?? 'null'),
+    write: async (tokens) => localStorage.setItem('preview.tokens', JSON.stringify(tokens)),
+  },
+  watchNetwork,
+  QrCamera: PasteCamera,
+  askForCamera: async () => setting('camera') !== 'denied',
+  sharePicture: async (name, base64Png) => download(name, `data:image/png;base64,${base64Png}`),
+  openSettings: async () => window.alert('A phone opens its Settings here.'),
+};

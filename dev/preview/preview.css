@@ -1,0 +1,5 @@
+/* A phone draws no focus ring inside a field. */
+input,
+textarea {
+  outline: none;
+}
