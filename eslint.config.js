@@ -27,7 +27,7 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
   },
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/tests/support/setup.ts'],
+    files: ['apps/mobile/*.cjs', 'apps/mobile/tests/support/setup.ts'],
     languageOptions: { sourceType: 'commonjs', globals: { __dirname: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

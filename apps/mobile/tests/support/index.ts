@@ -1,0 +1,5 @@
+export * from './app';
+export * from './gestures';
+export * from './network';
+export * from '../../../../dev/testing/fixtures';
+export { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
