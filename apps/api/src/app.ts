@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
@@ -24,6 +25,7 @@ export function buildApp(context: Context, trustedProxies = 'loopback') {
   answerErrors(app);
   logRequests(app);
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  app.register(multipart);
   describeApi(app);
   app.register(async (api) => {
     guardRoutes(api, context);

@@ -3,6 +3,8 @@ import { authErrors } from './auth';
 import { branchErrors } from './branches';
 import { cardErrors } from './cards';
 import { customerErrors } from './customers';
+import { imageErrors } from './images';
+import { moneyErrors } from './money';
 import { programErrors } from './programs';
 import { rewardErrors } from './rewards';
 import { stampErrors } from './stamps';
@@ -26,6 +28,8 @@ export const apiErrors = {
   ...branchErrors,
   ...cardErrors,
   ...customerErrors,
+  ...imageErrors,
+  ...moneyErrors,
   ...programErrors,
   ...rewardErrors,
   ...stampErrors,

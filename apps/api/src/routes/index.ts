@@ -4,6 +4,7 @@ import { authRoutes } from './auth';
 import { cardRoutes } from './cards';
 import { customerRoutes } from './customers';
 import { homeRoutes } from './home';
+import { imageRoutes } from './images';
 import { mailedLinkRoutes } from './mailed-links';
 import { platformRoutes } from './platform';
 import { programRoutes } from './programs';
@@ -16,6 +17,7 @@ export function registerRoutes(api: Api, context: Context) {
   cardRoutes(api, context);
   customerRoutes(api, context);
   homeRoutes(api, context);
+  imageRoutes(api, context);
   mailedLinkRoutes(api);
   platformRoutes(api, context);
   programRoutes(api, context);

@@ -2,8 +2,6 @@ export const accounts = `
 create table businesses (
   id uuid primary key default gen_random_uuid(),
   name text not null,
-  logo_url text,
-  cover_url text,
   categories text[] not null default '{}',
   phone text not null,
   email text not null,

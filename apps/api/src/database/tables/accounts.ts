@@ -13,8 +13,8 @@ export interface AccountTables {
   businesses: {
     id: Generated<string>;
     name: string;
-    logoUrl: string | null;
-    coverUrl: string | null;
+    logoImageId: string | null;
+    coverImageId: string | null;
     categories: Generated<string[]>;
     phone: string;
     email: string;

@@ -1,4 +1,5 @@
 import type { AccountTables } from './accounts';
+import type { ImageTables } from './images';
 import type { LoyaltyTables } from './loyalty';
 
-export type Tables = AccountTables & LoyaltyTables;
+export type Tables = AccountTables & ImageTables & LoyaltyTables;

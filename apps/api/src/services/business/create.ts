@@ -26,6 +26,6 @@ export async function createBusiness(
       .returning('id')
       .executeTakeFirstOrThrow();
     await queueInvitation(transaction, owner.id);
-    return business;
+    return { ...business, logoUrl: null, coverUrl: null };
   });
 }
