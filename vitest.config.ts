@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each worker has a pool of its own, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       {
         test: {

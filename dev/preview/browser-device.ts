@@ -1,5 +1,7 @@
 import { phone, type Device } from '../../apps/mobile/src/lib/device';
+import { BrowserClockPicker } from './BrowserClockPicker';
 import { PasteCamera } from './PasteCamera';
+import { pickFile } from './pick-file';
 
 /** Set from the browser's console or by a journey, such as `localStorage['preview.camera'] = 'denied'`. */
 const setting = (name: string) => localStorage.getItem(`preview.${name}`);
@@ -25,6 +27,10 @@ export const browser: Device = {
   watchNetwork,
   QrCamera: PasteCamera,
   askForCamera: async () => setting('camera') !== 'denied',
+  WallClockPicker: BrowserClockPicker,
+  pickPhoto: async () => (setting('photos') === 'denied' ? 'denied' : pickFile('image/*')),
+  // A browser refuses to play sound before the page has been touched.
+  playChime: async () => (navigator.userActivation.hasBeenActive ? phone.playChime() : undefined),
   sharePicture: async (name, base64Png) => download(name, `data:image/png;base64,${base64Png}`),
   openSettings: async () => window.alert('A phone opens its Settings here.'),
 };

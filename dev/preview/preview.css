@@ -3,3 +3,11 @@ input,
 textarea {
   outline: none;
 }
+
+.clock-picker {
+  padding: 12px;
+  border: 0;
+  border-radius: 16px;
+  background: #f5efe4;
+  font-size: 16px;
+}

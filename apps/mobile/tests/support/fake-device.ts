@@ -1,5 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { phone } from '../../src/lib/device';
+import { FakeClockPicker } from './pickers';
 
 /** The device parts that the app is handed, with the controls that a test works them by. */
 export function createFakeDevice(tokens, overrides) {
@@ -16,6 +17,10 @@ export function createFakeDevice(tokens, overrides) {
     },
     QrCamera: jest.fn(({ onCode }) => void (state.onCode = onCode)),
     askForCamera: async () => true,
+    WallClockPicker: FakeClockPicker,
+    pickPhoto: async () => 'cancelled',
+    playChime: jest.fn(async () => undefined),
+    call: jest.fn(async () => undefined),
     sharePicture: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
     ...overrides,

@@ -1,8 +1,9 @@
 import type { ListedCard } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { dotted, formatDaysAgo, formatPhone } from '../../lib/format';
-import { Avatar, Caption, Column, Inline, Panel, ProgressTrack, Text } from '../ui';
+import { dotted, formatDaysAgo } from '../../lib/format';
+import { CustomerLine } from '../customers/CustomerLine';
+import { Caption, Column, Panel, ProgressTrack, Text } from '../ui';
 
 export function CardRow({ card }: { card: ListedCard }) {
   const { t } = useTranslation();
@@ -11,18 +12,18 @@ export function CardRow({ card }: { card: ListedCard }) {
 
   return (
     <Panel onPress={() => router.push(`/cards/${card.id}`)}>
-      <Inline>
-        <Avatar name={customer.displayName} />
-        <Column gap="none" fill>
-          <Text variant="strong" numberOfLines={2}>
-            {customer.displayName}
+      <CustomerLine
+        customer={customer}
+        trailing={
+          <Text
+            variant="strong"
+            color="goldText"
+            aria-label={t('cards.progress', { stamps, stampsRequired })}
+          >
+            {stamps}/{stampsRequired}
           </Text>
-          {customer.phone ? <Caption>{formatPhone(customer.phone)}</Caption> : null}
-        </Column>
-        <Text variant="strong" color="goldText" aria-label={t('cards.progress', { stamps, stampsRequired })}>
-          {stamps}/{stampsRequired}
-        </Text>
-      </Inline>
+        }
+      />
       <Column gap="small">
         <ProgressTrack share={stamps / stampsRequired} color="gold" />
         <Caption>{dotted(name, t('cards.lastVisit', { when: formatDaysAgo(card.lastVisitAt) }))}</Caption>

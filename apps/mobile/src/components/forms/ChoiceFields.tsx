@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Chip, Inline, type Choice } from '../ui';
+import { Chip, Inline, Toggle, type Choice } from '../ui';
 import { Field, useField, type FieldProps } from './Field';
 
 type ChoiceValue = string | number | boolean | null;
@@ -43,4 +43,9 @@ export function MultipleChoiceField<Values extends FieldValues, Output>(props: P
       </Inline>
     </Field>
   );
+}
+
+export function ToggleField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>) {
+  const { value, onChange } = useField(props);
+  return <Toggle label={props.label} hint={props.hint} value={value} onChange={onChange} />;
 }

@@ -16,6 +16,13 @@ export interface FieldProps<Values extends FieldValues, Output> {
   hint?: string;
 }
 
+/** The problem of a field such as multilingual text sits one level down, under the part at fault. */
+function firstProblem(error: unknown): string | undefined {
+  if (!(error instanceof Object)) return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.values(error).map(firstProblem).find(Boolean);
+}
+
 /** Binds a control to its form value. Spread `frame` on the `Field` around the control. */
 export function useField<Values extends FieldValues, Output>({
   form,
@@ -25,7 +32,13 @@ export function useField<Values extends FieldValues, Output>({
 }: FieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control: form.control, name });
   const { value, onChange, onBlur, ref: attachInput } = field;
-  return { value, onChange, onBlur, attachInput, frame: { label, hint, problem: fieldState.error?.message } };
+  return {
+    value,
+    onChange,
+    onBlur,
+    attachInput,
+    frame: { label, hint, problem: firstProblem(fieldState.error) },
+  };
 }
 
 interface Props {

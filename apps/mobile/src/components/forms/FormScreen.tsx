@@ -1,8 +1,9 @@
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAskBeforeLeaving } from '../../hooks/forms';
+import { imageUploadKey } from '../../hooks/images';
 import { announceProblem, announceSuccess } from '../../lib/announcements';
 import { refusalOf } from '../../lib/api/failures';
 import { goBack } from '../../lib/navigation';
@@ -23,6 +24,7 @@ interface Props<Values extends FieldValues, Output, Result> extends ScreenProps 
 export function FormScreen<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
   const { form, save, submitLabel, shouldSave, onSaved, footer, children, ...frame } = props;
   const { t } = useTranslation();
+  const isUploadingPhoto = useIsMutating({ mutationKey: imageUploadKey }) > 0;
   // Reading dirtyFields is also what lets react-hook-form keep them when fresher values arrive.
   const { isDirty, dirtyFields, isSubmitting } = useFormState({ control: form.control });
   useAskBeforeLeaving(isDirty && Object.keys(dirtyFields).length > 0 && !save.isSuccess);
@@ -59,6 +61,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>(props: Pr
           {footer}
           <Button
             label={submitLabel ?? t('common.save')}
+            disabled={isUploadingPhoto}
             busy={isSubmitting || save.isPending}
             onPress={submit}
           />

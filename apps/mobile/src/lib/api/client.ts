@@ -13,6 +13,9 @@ declare module 'axios' {
 
 export const http = axios.create({ timeout: 15_000 });
 
+// Megabytes over a café's connection need longer than other requests.
+const uploadTimeout = 120_000;
+
 export const api = {
   get: async <Answer>(path: string, params?: object, signal?: AbortSignal) =>
     (await http.get<Answer>(path, { params, signal })).data,
@@ -20,6 +23,14 @@ export const api = {
     (await http.post<Answer>(path, body, { headers: { 'Idempotency-Key': key } })).data,
   put: async <Answer>(path: string, body: object) => (await http.put<Answer>(path, body)).data,
   patch: async <Answer>(path: string, body: object) => (await http.patch<Answer>(path, body)).data,
+  async upload<Answer>(path: string, form: FormData, onProgress: (share: number) => void, key?: string) {
+    const response = await http.post<Answer>(path, form, {
+      headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': key },
+      timeout: uploadTimeout,
+      onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+    });
+    return response.data;
+  },
   delete: async (path: string, params?: object) => void (await http.delete(path, { params })),
 };
 

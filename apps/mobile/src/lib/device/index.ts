@@ -1,9 +1,12 @@
 import { createContext, useContext } from 'react';
 import { Linking } from 'react-native';
 import { QrCamera, askForCamera } from './camera';
+import { playChime } from './chime';
 import { watchNetwork } from './network';
+import { pickPhoto } from './photos';
 import { sharePicture } from './sharing';
 import { secureTokenStorage } from './token-storage';
+import { WallClockPicker } from './wall-clock-picker';
 
 /** Whatever touches the phone or a replaceable service. Another entry point can hand in its own. */
 export const phone = {
@@ -12,7 +15,11 @@ export const phone = {
   watchNetwork,
   QrCamera,
   askForCamera,
+  WallClockPicker,
+  pickPhoto,
   sharePicture,
+  playChime,
+  call: async (phoneNumber: string) => void (await Linking.openURL(`tel:${phoneNumber}`)),
   openSettings: () => Linking.openSettings(),
 };
 export type Device = typeof phone;

@@ -1,4 +1,5 @@
 export * from './dates';
 export * from './lists';
+export * from './money';
 export * from './numbers';
 export * from './people';

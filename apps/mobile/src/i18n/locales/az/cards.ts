@@ -20,6 +20,8 @@ export const cards: typeof en.cards = {
   code: 'QR kod',
   codeHint: 'Müştəri bunun şəklini çəkə bilər və ya siz ona göndərə bilərsiniz.',
   customerDetails: 'Müştəri məlumatları',
+  chooseCustomer: 'Müştəri seçin',
+  noCustomers: 'Hələ müştəri yoxdur',
   history: 'Tarixçə',
   anotherBranch: 'başqa filial',
   undo: 'Geri al',

@@ -18,6 +18,8 @@ export const cards = {
   code: 'QR code',
   codeHint: 'The customer can take a photo of this, or you can send it to them.',
   customerDetails: 'Customer details',
+  chooseCustomer: 'Choose a customer',
+  noCustomers: 'No customers yet',
   history: 'History',
   anotherBranch: 'another branch',
   undo: 'Undo',

@@ -15,4 +15,10 @@ export const commonErrors = {
   email_in_use: 'Bu e-poçtun başqa biznesdə hesabı var.',
   branch_forbidden: 'Bu, işləmədiyiniz filiala aiddir.',
   branch_inactive: 'Bu filial deaktiv edilib.',
+  image_too_large: 'Ən çoxu 5 MB həcmində şəkil seçin.',
+  image_too_many_pixels: 'Ən çoxu 50 meqapiksellik şəkil seçin.',
+  image_unreadable: 'Bu fayl JPEG və ya PNG şəkli deyil.',
+  image_unknown: 'Bu şəkli yenidən yükləyin.',
+  price_invalid: 'Qiyməti rəqəmlə yazın.',
+  price_decimals: 'Bu valyutada vergüldən sonra ən çoxu {{limit}} rəqəm ola bilər.',
 };
