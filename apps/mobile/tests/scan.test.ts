@@ -11,6 +11,8 @@ import {
 } from './support';
 import { scanCard } from './support/counter';
 
+const backgroundRequests = ['GET /me', 'GET /waiting'];
+
 it('goes from a code to a stamp in two requests, and is ready for the next customer', async () => {
   const cafe = await createCafe();
   const { apiUrl, requests } = await startNetwork();
@@ -19,7 +21,10 @@ it('goes from a code to a stamp in two requests, and is ready for the next custo
   await tap('Add stamp');
 
   expect(await screen.findByText('Stamp added · 1/5')).toBeOnTheScreen();
-  expect(requests.filter((request) => request !== 'GET /me')).toEqual(['POST /cards/lookup', 'POST /stamps']);
+  expect(requests.filter((request) => !backgroundRequests.includes(request))).toEqual([
+    'POST /cards/lookup',
+    'POST /stamps',
+  ]);
 });
 
 it('looks a card up once for thirty identical camera callbacks', async () => {

@@ -1,13 +1,19 @@
 import { z } from 'zod';
+import { accountErrors } from './account';
 import { authErrors } from './auth';
 import { branchErrors } from './branches';
 import { cardErrors } from './cards';
 import { customerErrors } from './customers';
+import { feedbackErrors } from './feedback';
 import { imageErrors } from './images';
+import { menuErrors } from './menu';
 import { moneyErrors } from './money';
+import { orderErrors } from './orders';
 import { programErrors } from './programs';
+import { reservationErrors } from './reservations';
 import { rewardErrors } from './rewards';
 import { stampErrors } from './stamps';
+import { teamErrors } from './team';
 
 export const commonErrors = {
   unreadable_request: { status: 400, message: "The request couldn't be read." },
@@ -24,15 +30,21 @@ export const commonErrors = {
 /** Every error that the API answers with. `{{name}}` is filled from the error's `details`. */
 export const apiErrors = {
   ...commonErrors,
+  ...accountErrors,
   ...authErrors,
   ...branchErrors,
   ...cardErrors,
   ...customerErrors,
+  ...feedbackErrors,
   ...imageErrors,
+  ...menuErrors,
   ...moneyErrors,
+  ...orderErrors,
   ...programErrors,
+  ...reservationErrors,
   ...rewardErrors,
   ...stampErrors,
+  ...teamErrors,
 };
 export type ErrorCode = keyof typeof apiErrors;
 

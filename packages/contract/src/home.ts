@@ -5,5 +5,7 @@ export const todaySchema = z.object({
   date: localDate,
   stamps: z.int(),
   redemptions: z.int(),
+  orders: z.int(),
+  reservations: z.int(),
 });
 export type Today = z.infer<typeof todaySchema>;

@@ -1,5 +1,5 @@
-import { searchTerms } from '@mohur/contract';
-import { sql } from 'kysely';
+import { searchTerms, type Instant } from '@mohur/contract';
+import { sql, type Expression } from 'kysely';
 
 /** For `column = anyOf(ids)`. Unlike `in`, it takes an empty list and is one parameter at any length. */
 export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
@@ -17,3 +17,7 @@ export function matchesTyped(column: string, typed = '') {
   });
   return sql<boolean>`(${sql.join([sql`true`, ...wordMatches], sql` and `)})`;
 }
+
+/** An instant for use inside JSON built by PostgreSQL, which would otherwise write it with an offset. */
+export const isoInstant = (timestamp: Expression<unknown>) =>
+  sql<Instant>`to_char(${timestamp} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { ArrivalAlerts } from '../../src/components/navigation/ArrivalAlerts';
 import { LeaveForSignIn } from '../../src/components/navigation/LeaveForSignIn';
 import { useMembershipWatch } from '../../src/hooks/membership';
 import { useSession } from '../../src/stores/session';
@@ -7,7 +8,12 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 function MemberScreens() {
   useMembershipWatch();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ArrivalAlerts />
+    </>
+  );
 }
 
 export default function MemberLayout() {

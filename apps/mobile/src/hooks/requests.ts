@@ -63,6 +63,12 @@ interface ActionOptions<Result, Input> {
   handles?: ErrorCode[];
 }
 
+export function markPathsStale(prefixes: string[]) {
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey: [path] }) => prefixes.some((prefix) => String(path).startsWith(prefix)),
+  });
+}
+
 function markStale(sparedPath?: string) {
   void queryClient.invalidateQueries({
     predicate: ({ meta, queryKey }) => !meta?.background && queryKey[0] !== sparedPath,

@@ -22,6 +22,7 @@ create table branches (
   address text not null,
   timezone text not null,
   hours jsonb not null default '[]',
+  opening_note jsonb not null default '{}',
   active boolean not null default true,
   created_at timestamptz(3) not null,
   unique (business_id, id)

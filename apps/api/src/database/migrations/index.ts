@@ -1,10 +1,20 @@
 import { accounts } from './001-accounts';
 import { loyalty } from './002-loyalty';
 import { images } from './003-images';
+import { setup } from './004-setup';
+import { menu } from './005-menu';
+import { orders } from './006-orders';
+import { reservations } from './007-reservations';
+import { feedback } from './008-feedback';
 
 /** Applied in the order of their names. One that has been released is never edited. */
 export const migrations = {
   '001-accounts': accounts,
   '002-loyalty': loyalty,
   '003-images': images,
+  '004-setup': setup,
+  '005-menu': menu,
+  '006-orders': orders,
+  '007-reservations': reservations,
+  '008-feedback': feedback,
 };

@@ -3,6 +3,7 @@ import type {
   ActivityChange,
   ContentLanguage,
   Instant,
+  LocalizedText,
   OpeningPeriod,
   Role,
   StaffMember,
@@ -33,6 +34,7 @@ export interface AccountTables {
     address: string;
     timezone: string;
     hours: Generated<OpeningPeriod[]>;
+    openingNote: Generated<LocalizedText>;
     active: Generated<boolean>;
     createdAt: Instant;
   };

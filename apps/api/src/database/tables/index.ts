@@ -1,5 +1,17 @@
 import type { AccountTables } from './accounts';
+import type { FeedbackTables } from './feedback';
 import type { ImageTables } from './images';
 import type { LoyaltyTables } from './loyalty';
+import type { MenuTables } from './menu';
+import type { OrderTables } from './orders';
+import type { ReservationTables } from './reservations';
+import type { SetupTables } from './setup';
 
-export type Tables = AccountTables & ImageTables & LoyaltyTables;
+export type Tables = AccountTables &
+  ImageTables &
+  LoyaltyTables &
+  SetupTables &
+  MenuTables &
+  OrderTables &
+  ReservationTables &
+  FeedbackTables;

@@ -2,6 +2,8 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Actor } from '../../support/access';
 import { notFound } from '../../support/refusal';
+import { eraseFromOrders } from '../orders/erase';
+import { eraseFromReservations } from '../reservations/erase';
 
 const nobody = { displayName: '', phone: null, externalId: null, pushToken: null, searchText: '' };
 
@@ -18,6 +20,9 @@ export function eraseCustomer(context: Context, actor: Actor, customerId: string
 
     // Emptied so that a lowered target doesn't issue rewards to nobody.
     await transaction.updateTable('cards').set({ stamps: 0 }).where('customerId', '=', customerId).execute();
+
+    await eraseFromOrders(transaction, customerId);
+    await eraseFromReservations(transaction, customerId);
 
     // Answers kept for repeats quote the name and number.
     await transaction

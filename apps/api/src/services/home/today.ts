@@ -1,23 +1,23 @@
 import type { Today } from '@mohur/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { requireBranch, type Member } from '../../support/access';
 import { localDateAt, localDaySpan } from '../../support/time';
+import { countOrders } from '../orders/counts';
+import { countReservations } from '../reservations/counts';
+import { countRedemptions } from '../rewards/counts';
+import { countStamps } from '../stamps/counts';
 
 export async function readToday(context: Context, member: Member, branchId: string): Promise<Today> {
   const { timezone } = requireBranch(member, branchId);
   const date = localDateAt(context.clock(), timezone);
-  const { from, until } = localDaySpan(date, timezone);
+  const span = localDaySpan(date, timezone);
 
   const counts = await context.database
     .selectNoFrom([
-      sql<number>`(
-        select coalesce(sum(count), 0) from stamps
-        where branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and undone_at is null
-      )`.as('stamps'),
-      sql<number>`(
-        select count(*) from rewards where used_branch_id = ${branchId} and used_at >= ${from} and used_at < ${until}
-      )`.as('redemptions'),
+      countStamps(branchId, span).as('stamps'),
+      countRedemptions(branchId, span).as('redemptions'),
+      countOrders(branchId, span).as('orders'),
+      countReservations(branchId, span).as('reservations'),
     ])
     .executeTakeFirstOrThrow();
   return { date, ...counts };

@@ -39,6 +39,18 @@ export default function MoreScreen() {
               href: '/programs',
               permission: 'programs.manage',
             },
+            {
+              label: t('feedback.title'),
+              icon: 'chatbubbles-outline',
+              href: '/feedback',
+              permission: 'feedback.view',
+            },
+          ]}
+        />
+        <Destinations
+          title={t('navigation.business')}
+          rows={[
+            { label: t('menu.title'), icon: 'restaurant-outline', href: '/menu', permission: 'menu.view' },
           ]}
         />
         <RowGroup title={t('navigation.account')}>

@@ -31,6 +31,18 @@ export function TodayAtBranch({ branch }: { branch: BranchSummary }) {
                 tone="gold"
                 onPress={() => router.push('/rewards')}
               />
+              <Figure
+                label={t('home.orders')}
+                value={formatNumber(today.orders)}
+                icon="receipt-outline"
+                onPress={() => router.navigate('/orders')}
+              />
+              <Figure
+                label={t('home.reservations')}
+                value={formatNumber(today.reservations)}
+                icon="calendar-outline"
+                onPress={() => router.navigate('/reservations')}
+              />
             </FigureGrid>
           </Section>
         )}

@@ -6,6 +6,8 @@ import { Icon, Text, Touchable, type IconName } from '../ui';
 
 const icons: Record<string, [resting: IconName, active: IconName]> = {
   index: ['home-outline', 'home'],
+  orders: ['receipt-outline', 'receipt'],
+  reservations: ['calendar-outline', 'calendar'],
   more: ['grid-outline', 'grid'],
 };
 
@@ -58,6 +60,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               color={isActive ? 'navy' : 'secondary'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
+              centered
+              style={styles.label}
             >
               {title}
             </Text>
@@ -76,6 +80,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', gap: 2, minHeight: sizes.control },
+  // Wider than a fifth of a small phone, so that the longest label isn't cut.
+  label: { minWidth: 84 },
   scan: {
     width: 56,
     height: 56,

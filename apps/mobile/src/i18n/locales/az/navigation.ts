@@ -2,6 +2,12 @@ import type * as en from '../en/navigation';
 
 export const navigation: typeof en.navigation = {
   home: 'Əsas',
+  orders: 'Sifarişlər',
+  reservations: 'Rezervlər',
+  waiting: '{{title}}, {{waiting}} gözləyir',
+  arrivals: { orders: 'Yeni onlayn sifariş', reservations: 'Yeni rezerv sorğusu' },
+  view: 'Bax',
+  business: 'Biznes',
   scan: 'Skan',
   more: 'Digər',
   customers: 'Müştərilər',

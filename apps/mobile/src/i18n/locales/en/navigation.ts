@@ -1,5 +1,11 @@
 export const navigation = {
   home: 'Home',
+  orders: 'Orders',
+  reservations: 'Reservations',
+  waiting: '{{title}}, {{waiting}} waiting',
+  arrivals: { orders: 'New online order', reservations: 'New reservation request' },
+  view: 'View',
+  business: 'Business',
   scan: 'Scan',
   more: 'More',
   customers: 'Customers',

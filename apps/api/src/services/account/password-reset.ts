@@ -1,0 +1,1 @@
+export async function mailPasswordReset(): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Command } from './platform';
+
+export const orderCommands: Command[] = [];

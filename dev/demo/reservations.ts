@@ -1,0 +1,3 @@
+import type { Stage } from './stage';
+
+export const seedReservations: (stage: Stage) => Promise<void> = async () => undefined;
