@@ -1,0 +1,62 @@
+import {
+  highestLowRating,
+  type FeedbackResponse,
+  type Instant,
+  type Page,
+  type PageQuery,
+  type ResponseFilters,
+  type ResponsesQuery,
+} from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { anyOf } from '../../database/expressions';
+import { requireBranch, type Actor } from '../../support/access';
+import { newestFirst, readPage } from '../../support/paging';
+import { addTime, wallTimeAt } from '../../support/time';
+import { readForm } from '../forms/read';
+import { withWording } from './answers';
+
+export const branchesInView = (actor: Actor, branchId?: string) =>
+  branchId ? [requireBranch(actor, branchId).id] : actor.branchIds;
+
+/** The responses at the actor's branches that pass the filters. `days` counts back from `now`. */
+export function fromResponses(database: Database, actor: Actor, filters: ResponseFilters, now: Instant) {
+  const { formId, branchId, days, lowRating } = filters;
+  let responses = database
+    .selectFrom('responses')
+    .where('responses.businessId', '=', actor.businessId)
+    .where('responses.branchId', '=', anyOf(branchesInView(actor, branchId)));
+  if (formId) responses = responses.where('responses.formId', '=', formId);
+  if (days) responses = responses.where('responses.createdAt', '>', addTime(now, { days: -days }));
+  if (lowRating) responses = responses.where('responses.lowestRating', '<=', highestLowRating);
+  return responses;
+}
+export type ResponseSet = ReturnType<typeof fromResponses>;
+
+export async function readResponsePage(
+  responses: ResponseSet,
+  query: PageQuery,
+): Promise<Page<FeedbackResponse>> {
+  const rows = responses
+    .innerJoin('branches', 'branches.id', 'responses.branchId')
+    .innerJoin('formVersions', (join) =>
+      join
+        .onRef('formVersions.formId', '=', 'responses.formId')
+        .onRef('formVersions.version', '=', 'responses.formVersion'),
+    )
+    .selectAll('responses')
+    .select(['formVersions.questions', 'branches.timezone']);
+
+  const page = await readPage(rows, query, newestFirst('responses.createdAt'));
+  const items = page.items.map(({ questions, timezone, ...response }) => ({
+    ...response,
+    answers: withWording(response.answers, questions),
+    localCreatedAt: wallTimeAt(response.createdAt, timezone),
+  }));
+  return { ...page, items };
+}
+
+export async function listResponses({ database, clock }: Context, actor: Actor, query: ResponsesQuery) {
+  if (query.formId) await readForm(database, actor, query.formId);
+  return readResponsePage(fromResponses(database, actor, query, clock()), query);
+}
