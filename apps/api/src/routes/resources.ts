@@ -1,4 +1,48 @@
+import {
+  createResourceInput,
+  idParams,
+  noContent,
+  pageOf,
+  resourceSchema,
+  resourcesQuery,
+  updateResourceInput,
+} from '@mohur/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { listResources, readResource } from '../services/resources/read';
+import { createResource, deleteResource, updateResource } from '../services/resources/save';
 
-export const resourceRoutes: (api: Api, context: Context) => void = () => undefined;
+export function resourceRoutes(api: Api, context: Context) {
+  api.get('/resources', {
+    config: { permission: 'reservations.serve' },
+    schema: { querystring: resourcesQuery, response: { 200: pageOf(resourceSchema) } },
+    handler: ({ member, query }) => listResources(context, member, query),
+  });
+
+  api.post('/resources', {
+    config: { permission: 'resources.manage' },
+    schema: { body: createResourceInput, response: { 200: resourceSchema } },
+    handler: ({ member, body }) => createResource(context, member, body),
+  });
+
+  api.get('/resources/:id', {
+    config: { permission: 'reservations.serve' },
+    schema: { params: idParams, response: { 200: resourceSchema } },
+    handler: ({ member, params }) => readResource(context.database, member, params.id),
+  });
+
+  api.patch('/resources/:id', {
+    config: { permission: 'resources.manage' },
+    schema: { params: idParams, body: updateResourceInput, response: { 200: resourceSchema } },
+    handler: ({ member, params, body }) => updateResource(context, member, params.id, body),
+  });
+
+  api.delete('/resources/:id', {
+    config: { permission: 'resources.manage' },
+    schema: { params: idParams, response: { 204: noContent } },
+    handler: async ({ member, params }, reply) => {
+      await deleteResource(context, member, params.id);
+      return reply.code(204).send();
+    },
+  });
+}

@@ -1,5 +1,6 @@
 import type { Instant, LocalDate, WallTime } from '@mohur/contract';
 import { Temporal } from 'temporal-polyfill';
+import { fieldRefusal } from './refusal';
 
 export const systemClock = (): Instant => new Date().toISOString();
 
@@ -20,6 +21,17 @@ export const wallTimeAt = (instant: Instant, timezone: string): WallTime =>
 
 export const localDateAt = (instant: Instant, timezone: string): LocalDate =>
   inZone(instant, timezone).toPlainDate().toString();
+
+/** A time that the clocks repeat is its first occurrence, and one that they skip moves forward with them. */
+export const instantAt = (wallTime: WallTime, timezone: string): Instant =>
+  toInstant(Temporal.PlainDateTime.from(wallTime).toZonedDateTime(timezone));
+
+/** Refuses, at `field`, a time that the clocks skip. */
+export function requireInstantAt(wallTime: WallTime, timezone: string, field: string): Instant {
+  const instant = instantAt(wallTime, timezone);
+  if (wallTimeAt(instant, timezone) !== wallTime) throw fieldRefusal(field, 'time_skipped');
+  return instant;
+}
 
 /** `from` is inside the span and `until` is not. */
 export interface Span {

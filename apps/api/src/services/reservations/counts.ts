@@ -1,8 +1,25 @@
-import type { Instant, Queue } from '@mohur/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { calledOffStatuses, type Instant, type Queue } from '@mohur/contract';
+import { sql } from 'kysely';
+import { isoInstant } from '../../database/expressions';
 import type { Span } from '../../support/time';
 
-export const countReservations: (branchId: string, span: Span) => RawBuilder<number> = () => sql`0`;
+/** What every count of reservations means: it starts in the span and wasn't declined or cancelled. */
+export const isCountedIn = ({ from, until }: Span) =>
+  sql<boolean>`(start_at >= ${from} and start_at < ${until} and status <> all(${calledOffStatuses}))`;
 
-export const reservationQueue: (branchId: string, now: Instant) => RawBuilder<Queue> = () =>
-  sql`json_build_object('count', 0, 'latestArrivalAt', null, 'revision', '')`;
+export const countReservations = (branchId: string, span: Span) => sql<number>`(
+  select count(*) from reservations where branch_id = ${branchId} and ${isCountedIn(span)}
+)`;
+
+/** A request stops waiting once the time that it asked for is over. */
+export const isWaiting = (now: Instant) => sql<boolean>`(status = 'requested' and end_at > ${now})`;
+
+// The count is part of the revision because a request lapses without any write.
+export const reservationQueue = (branchId: string, now: Instant) => sql<Queue>`(
+  select json_build_object(
+    'count', count(*),
+    'latestArrivalAt', ${isoInstant(sql`(max(created_at) filter (where source = 'online'))`)},
+    'revision', concat((select revision from reservation_books where branch_id = ${branchId}), ':', count(*))
+  )
+  from reservations where branch_id = ${branchId} and ${isWaiting(now)}
+)`;
