@@ -1,4 +1,12 @@
+import { atBranch, businessParams, storefrontSchema } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { readStorefront } from '../../services/storefront/read';
 
-export const platformStorefrontRoutes: (api: Api, context: Context) => void = () => undefined;
+export function platformStorefrontRoutes(api: Api, context: Context) {
+  api.get('/storefront', {
+    config: { permission: 'platform' },
+    schema: { params: businessParams, querystring: atBranch, response: { 200: storefrontSchema } },
+    handler: ({ platform, query }) => readStorefront(context, platform, query.branchId),
+  });
+}

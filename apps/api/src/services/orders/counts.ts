@@ -1,8 +1,47 @@
-import type { Instant, Queue } from '@mohur/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { Span } from '../../support/time';
+import {
+  isOrderOpen,
+  orderStatuses,
+  type Instant,
+  type OrderCounts,
+  type OrderStatus,
+  type Queue,
+} from '@mohur/contract';
+import { sql } from 'kysely';
+import type { Context } from '../../context';
+import { isoInstant } from '../../database/expressions';
+import { requireBranch, type Actor } from '../../support/access';
+import { addTime, localDateAt, localDaySpan, type Span } from '../../support/time';
 
-export const countOrders: (branchId: string, span: Span) => RawBuilder<number> = () => sql`0`;
+/** Orders placed in the span, less those that were cancelled. */
+export const countOrders = (branchId: string, { from, until }: Span) => sql<number>`(
+  select count(*) from orders
+  where branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and status <> 'cancelled'
+)`;
 
-export const orderQueue: (branchId: string, now: Instant) => RawBuilder<Queue> = () =>
-  sql`json_build_object('count', 0, 'latestArrivalAt', null, 'revision', '')`;
+/** The day's latest order is part of the revision, because one may open and end between two polls. */
+export const orderQueue = (branchId: string, now: Instant) => sql<Queue>`(
+  select json_build_object(
+    'count', count(*) filter (where status = 'new'),
+    'latestArrivalAt', ${isoInstant(sql`max(created_at) filter (where status = 'new' and source = 'online')`)},
+    'revision', md5(concat(
+      string_agg(concat(id, status, version), '' order by id),
+      (select max(created_at) from orders where branch_id = ${branchId} and created_at > ${addTime(now, { days: -1 })})
+    ))
+  )
+  from orders where branch_id = ${branchId} and status in ('new', 'in_progress', 'ready')
+)`;
+
+export async function countByStatus(context: Context, actor: Actor, branchId: string): Promise<OrderCounts> {
+  const { timezone } = requireBranch(actor, branchId);
+  const today = localDaySpan(localDateAt(context.clock(), timezone), timezone);
+
+  const countWith = (status: OrderStatus) => sql<number>`(
+    select count(*) from orders where branch_id = ${branchId} and status = ${status}
+    and ${isOrderOpen(status) ? sql`true` : sql`updated_at >= ${today.from}`}
+  )`;
+  const entries = orderStatuses.map((status) => sql`${sql.lit(status)}, ${countWith(status)}`);
+  const { counts } = await context.database
+    .selectNoFrom(sql<OrderCounts>`json_build_object(${sql.join(entries)})`.as('counts'))
+    .executeTakeFirstOrThrow();
+  return counts;
+}

@@ -1,0 +1,132 @@
+import {
+  menuLimits,
+  type CreateProductInput,
+  type Instant,
+  type Product,
+  type UpdateProductInput,
+} from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { anyOf, toJson } from '../../database/expressions';
+import { requireEveryBranch, type Member } from '../../support/access';
+import { invalidField, Refusal } from '../../support/refusal';
+import { imageIdOf } from '../images/references';
+import { changeMenu } from './change';
+import { settleOptions } from './options';
+import { recordPriceChanges } from './price-changes';
+import { readCategory, readProduct } from './read';
+
+async function checkReferences(transaction: Database, member: Member, input: UpdateProductInput) {
+  if (input.currency && input.currency !== member.business.currency) throw invalidField('currency');
+  if (input.branchIds) requireEveryBranch(member, input.branchIds);
+  if (input.categoryId) await readCategory(transaction, member, input.categoryId);
+}
+
+async function requireRoomForProduct(transaction: Database, member: Member) {
+  const { products } = await transaction
+    .selectFrom('products')
+    .select(({ fn }) => fn.countAll<number>().as('products'))
+    .where('businessId', '=', member.businessId)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (products >= menuLimits.products)
+    throw new Refusal('too_many_products', { details: { limit: menuLimits.products } });
+}
+
+/** A branch that stays keeps its row, and with it "sold out today". */
+async function assignBranches(transaction: Database, member: Member, productId: string, branchIds: string[]) {
+  await transaction
+    .deleteFrom('productBranches')
+    .where('productId', '=', productId)
+    .where('branchId', 'not in', branchIds)
+    .execute();
+  await transaction
+    .insertInto('productBranches')
+    .values(branchIds.map((branchId) => ({ businessId: member.businessId, productId, branchId })))
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export function createProduct(context: Context, member: Member, input: CreateProductInput): Promise<Product> {
+  return changeMenu(context, member, async (transaction) => {
+    await checkReferences(transaction, member, input);
+    await requireRoomForProduct(transaction, member);
+
+    const { categoryId, name, description, price, available, optionGroups = [] } = input;
+    const { id } = await transaction
+      .insertInto('products')
+      .values({
+        businessId: member.businessId,
+        categoryId,
+        name,
+        description,
+        price,
+        available,
+        imageId: await imageIdOf(transaction, member, 'imageUrl', input.imageUrl),
+        optionGroups: toJson(settleOptions(price, optionGroups)),
+        createdAt: context.clock(),
+      })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await assignBranches(transaction, member, id, input.branchIds);
+    return readProduct(context, member, id, transaction);
+  });
+}
+
+export function updateProduct(
+  context: Context,
+  member: Member,
+  productId: string,
+  input: UpdateProductInput,
+): Promise<Product> {
+  return changeMenu(context, member, async (transaction) => {
+    const before = await readProduct(context, member, productId, transaction);
+    requireEveryBranch(member, before.branchIds);
+    await checkReferences(transaction, member, input);
+
+    const { categoryId, name, description, price, available, optionGroups } = { ...before, ...input };
+    await transaction
+      .updateTable('products')
+      .set({
+        categoryId,
+        name,
+        description,
+        price,
+        available,
+        imageId: await imageIdOf(transaction, member, 'imageUrl', input.imageUrl),
+        optionGroups: toJson(settleOptions(price, optionGroups)),
+      })
+      .where('id', '=', productId)
+      .execute();
+    if (input.branchIds) await assignBranches(transaction, member, productId, input.branchIds);
+
+    const after = await readProduct(context, member, productId, transaction);
+    await recordPriceChanges(transaction, member, before, after, context.clock());
+    return after;
+  });
+}
+
+export async function retireProducts(
+  transaction: Database,
+  which: { id: string } | { categoryId: string },
+  now: Instant,
+) {
+  const retired = await transaction
+    .updateTable('products')
+    .set({ deletedAt: now, categoryId: null, imageId: null })
+    .where(({ and }) => and(which))
+    .returning('id')
+    .execute();
+  await transaction
+    .deleteFrom('productBranches')
+    .where('productId', '=', anyOf(retired.map(({ id }) => id)))
+    .execute();
+}
+
+export function deleteProduct(context: Context, member: Member, productId: string): Promise<void> {
+  return changeMenu(context, member, async (transaction) => {
+    const product = await readProduct(context, member, productId, transaction);
+    requireEveryBranch(member, product.branchIds);
+    await retireProducts(transaction, { id: productId }, context.clock());
+  });
+}

@@ -1,0 +1,113 @@
+import type { Instant, Menu, MenuCategory, Page, Product, ProductsQuery } from '@mohur/contract';
+import { sql, type InferResult, type NotNull } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { requireAnyBranch, requireBranch, type Actor } from '../../support/access';
+import { oldestFirst, readPage } from '../../support/paging';
+import { notFound } from '../../support/refusal';
+import { optionalImageUrl } from '../images/references';
+
+const productBranchIds = sql<string[]>`array(
+  select branch_id from product_branches where product_id = products.id order by branch_id
+)`;
+
+const soldOutBranchIds = (now: Instant) => sql<string[]>`array(
+  select branch_id from product_branches where product_id = products.id and sold_out_until > ${now}
+)`;
+
+/** At that branch, or without one at any of the actor's. */
+function isOfferedAt(actor: Actor, branchId: string | undefined) {
+  const branchIds = branchId ? [requireBranch(actor, branchId).id] : actor.branchIds;
+  return sql<boolean>`products.id in (select product_id from product_branches where branch_id = any(${branchIds}))`;
+}
+
+export function selectProductsWithDeleted(database: Database, actor: Actor, now: Instant) {
+  return database
+    .selectFrom('products')
+    .select(['id', 'categoryId', 'name', 'description', 'price', 'imageId', 'available', 'optionGroups'])
+    .select([productBranchIds.as('branchIds'), soldOutBranchIds(now).as('soldOutBranchIds')])
+    .where('businessId', '=', actor.businessId);
+}
+
+function selectProducts(database: Database, actor: Actor, now: Instant) {
+  return selectProductsWithDeleted(database, actor, now)
+    .where('deletedAt', 'is', null)
+    .$narrowType<{ categoryId: NotNull }>();
+}
+
+type ProductRow = InferResult<ReturnType<typeof selectProducts>>[number];
+
+function presentProduct(context: Context, actor: Actor, product: ProductRow): Product {
+  return {
+    ...product,
+    currency: actor.business.currency,
+    imageUrl: optionalImageUrl(context, product.imageId),
+  };
+}
+
+export async function readProduct(
+  context: Context,
+  actor: Actor,
+  productId: string,
+  database = context.database,
+): Promise<Product> {
+  const product = await selectProducts(database, actor, context.clock())
+    .where('id', '=', productId)
+    .executeTakeFirstOrThrow(notFound);
+  requireAnyBranch(actor, product.branchIds);
+  return presentProduct(context, actor, product);
+}
+
+export async function listProducts(
+  context: Context,
+  actor: Actor,
+  query: ProductsQuery,
+): Promise<Page<Product>> {
+  let products = selectProducts(context.database, actor, context.clock()).where(
+    isOfferedAt(actor, query.branchId),
+  );
+  if (query.categoryId) products = products.where('categoryId', '=', query.categoryId);
+  const page = await readPage(products, query, oldestFirst('products.createdAt'));
+  return { ...page, items: page.items.map((product) => presentProduct(context, actor, product)) };
+}
+
+function selectCategories(database: Database, actor: Actor) {
+  const otherBranchIds = actor.allBranches.map(({ id }) => id).filter((id) => !actor.branchIds.includes(id));
+  const productCount = sql<number>`(select count(*) from products where category_id = menu_categories.id)`;
+  const isShared = sql<boolean>`id in (
+    select category_id from products join product_branches on product_id = products.id
+    where branch_id = any(${otherBranchIds})
+  )`;
+  return database
+    .selectFrom('menuCategories')
+    .selectAll()
+    .select([productCount.as('productCount'), isShared.as('isShared')])
+    .where('businessId', '=', actor.businessId);
+}
+
+export function readCategory(database: Database, actor: Actor, categoryId: string): Promise<MenuCategory> {
+  return selectCategories(database, actor).where('id', '=', categoryId).executeTakeFirstOrThrow(notFound);
+}
+
+/** Always one page, because categories are few and are put in order as a whole. */
+export async function listCategories(database: Database, actor: Actor): Promise<Page<MenuCategory>> {
+  const items = await selectCategories(database, actor).orderBy('sortIndex').orderBy('id').execute();
+  return { items, nextCursor: null };
+}
+
+export async function readMenu(context: Context, actor: Actor, branchId?: string): Promise<Menu> {
+  const [rows, categories] = await Promise.all([
+    selectProducts(context.database, actor, context.clock())
+      .where(isOfferedAt(actor, branchId))
+      .orderBy('position')
+      .execute(),
+    listCategories(context.database, actor),
+  ]);
+  const products = rows.map((product) => presentProduct(context, actor, product));
+  return {
+    categories: categories.items.map((category) => ({
+      ...category,
+      products: products.filter((product) => product.categoryId === category.id),
+    })),
+  };
+}

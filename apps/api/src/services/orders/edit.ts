@@ -1,0 +1,45 @@
+import { canEditOrder, orderTotal, toWantedItem, type Order, type UpdateOrderInput } from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Member } from '../../support/access';
+import { Refusal } from '../../support/refusal';
+import { holdCustomer } from './erase';
+import { recordOrderEvent } from './history';
+import { priceBasket, toLineRows } from './lines';
+import { lockOrder, readOrder } from './read';
+
+export function editOrder(
+  context: Context,
+  member: Member,
+  orderId: string,
+  input: UpdateOrderInput,
+): Promise<Order> {
+  return context.database.transaction().execute(async (transaction) => {
+    const order = await lockOrder(transaction, member, orderId);
+    const { tableLabel, note, customerId, version } = { ...order, ...input };
+    if (!canEditOrder(order.status)) throw new Refusal('order_locked', { details: { status: order.status } });
+    if (version !== order.version) throw new Refusal('order_changed');
+    if (customerId && customerId !== order.customerId) await holdCustomer(transaction, member, customerId);
+
+    const now = context.clock();
+    const items = input.items ?? order.items.map(toWantedItem);
+    const basket = { branchId: order.branchId, items, agreed: order.items };
+    const lines = await priceBasket(transaction, member, basket, now);
+
+    await transaction.deleteFrom('orderLines').where('orderId', '=', orderId).execute();
+    await transaction.insertInto('orderLines').values(toLineRows(order, lines)).execute();
+    await transaction
+      .updateTable('orders')
+      .set({
+        customerId,
+        tableLabel: tableLabel || null,
+        note: note || null,
+        total: orderTotal(lines),
+        version: version + 1,
+        updatedAt: now,
+      })
+      .where('id', '=', orderId)
+      .execute();
+    await recordOrderEvent(transaction, member, { orderId, kind: 'edited', createdAt: now });
+    return readOrder(transaction, member, orderId);
+  });
+}

@@ -1,0 +1,142 @@
+import {
+  isOrderOpen,
+  pickTranslation,
+  type Customer,
+  type ListedOrder,
+  type Order,
+  type OrderEvent,
+  type OrdersQuery,
+  type OrderStatus,
+  type Page,
+  type PageQuery,
+  type PricedLine,
+} from '@mohur/contract';
+import { sql, type InferResult } from 'kysely';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { anyOf, isoInstant } from '../../database/expressions';
+import { requireBranch, type Actor } from '../../support/access';
+import { newestFirst, oldestFirst, readPage } from '../../support/paging';
+import { notFound } from '../../support/refusal';
+import { wallTimeAt } from '../../support/time';
+import { requireCustomer } from '../customers/read';
+
+const lines = sql<PricedLine[]>`to_json(array(
+  select json_build_object(
+    'productId', product_id, 'translatedName', name, 'options', options,
+    'qty', qty, 'unitPrice', unit_price, 'note', order_lines.note
+  )
+  from order_lines where order_id = orders.id order by position
+))`.as('lines');
+
+const customer = sql<Customer | null>`(
+  select json_build_object('id', id, 'displayName', display_name, 'phone', phone, 'language', language)
+  from customers where id = orders.customer_id
+)`.as('customer');
+
+const history = sql<Omit<OrderEvent, 'localAt'>[]>`to_json(array(
+  select json_build_object(
+    'kind', kind, 'staffName', staff.display_name, 'at', ${isoInstant(sql`order_events.created_at`)}
+  )
+  from order_events left join staff on staff.id = staff_id
+  where order_id = orders.id order by position
+))`.as('history');
+
+const loyalty = sql<Order['loyalty']>`(
+  select json_build_object('programId', programs.id, 'cardId', cards.id)
+  from program_branches
+  join programs on programs.id = program_branches.program_id and programs.status = 'active'
+  left join cards on cards.program_id = programs.id and cards.customer_id = orders.customer_id
+  where program_branches.branch_id = orders.branch_id and orders.customer_id is not null
+  order by cards.last_visit_at desc nulls last, programs.created_at limit 1
+)`.as('loyalty');
+
+function selectOrders(database: Database, actor: Actor) {
+  return database
+    .selectFrom('orders')
+    .selectAll()
+    .select([lines, customer])
+    .where('businessId', '=', actor.businessId);
+}
+
+type OrderRow = InferResult<ReturnType<typeof selectOrders>>[number];
+
+function presentOrder(actor: Actor, { lines: orderLines, ...order }: OrderRow): ListedOrder {
+  const { timezone } = requireBranch(actor, order.branchId);
+  const { defaultLanguage } = actor.business;
+  return {
+    ...order,
+    localCreatedAt: wallTimeAt(order.createdAt, timezone),
+    items: orderLines.map((line) => ({
+      ...line,
+      name: pickTranslation(line.translatedName, defaultLanguage, defaultLanguage),
+    })),
+  };
+}
+
+function presentPage(actor: Actor, page: Page<OrderRow>): Page<ListedOrder> {
+  return { ...page, items: page.items.map((order) => presentOrder(actor, order)) };
+}
+
+export async function readOrder(database: Database, actor: Actor, orderId: string): Promise<Order> {
+  const order = await selectOrders(database, actor)
+    .select([history, loyalty])
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow(notFound);
+  const { timezone } = requireBranch(actor, order.branchId);
+  return {
+    ...presentOrder(actor, order),
+    history: order.history.map((event) => ({ ...event, localAt: wallTimeAt(event.at, timezone) })),
+    loyalty: order.loyalty,
+  };
+}
+
+/** Reads after the lock is won, so the lines are those that the transaction ahead has left. */
+export async function lockOrder(transaction: Database, actor: Actor, orderId: string): Promise<Order> {
+  await transaction
+    .selectFrom('orders')
+    .where('businessId', '=', actor.businessId)
+    .where('id', '=', orderId)
+    .forNoKeyUpdate()
+    .execute();
+  return readOrder(transaction, actor, orderId);
+}
+
+function sortingFor(status: OrderStatus | undefined) {
+  if (!status) return newestFirst('orders.createdAt');
+  return isOrderOpen(status) ? oldestFirst('orders.createdAt') : newestFirst('orders.updatedAt');
+}
+
+export async function listOrders(
+  context: Context,
+  actor: Actor,
+  query: OrdersQuery,
+): Promise<Page<ListedOrder>> {
+  const branches = query.branchId ? requireBranch(actor, query.branchId).id : anyOf(actor.branchIds);
+  let orders = selectOrders(context.database, actor).where('branchId', '=', branches);
+  if (query.status) orders = orders.where('status', '=', query.status);
+  return presentPage(actor, await readPage(orders, query, sortingFor(query.status)));
+}
+
+export async function listCustomerOrders(
+  context: Context,
+  actor: Actor,
+  customerId: string,
+  query: PageQuery,
+): Promise<Page<ListedOrder>> {
+  await requireCustomer(context.database, actor, customerId);
+  const orders = selectOrders(context.database, actor).where('customerId', '=', customerId);
+  return presentPage(actor, await readPage(orders, query, newestFirst('orders.createdAt')));
+}
+
+export async function readCustomerOrder(
+  context: Context,
+  actor: Actor,
+  { customerId, orderId }: { customerId: string; orderId: string },
+): Promise<ListedOrder> {
+  const order = await selectOrders(context.database, actor)
+    .where('customerId', '=', customerId)
+    .where('id', '=', orderId)
+    .executeTakeFirstOrThrow(notFound);
+  return presentOrder(actor, order);
+}
