@@ -16,6 +16,8 @@ const timeZoneName = 'UTC';
 const toDate = (wallTime: WallTime) => new Date(`${wallTime}:00Z`);
 const toWallTime = (date: Date): WallTime => date.toISOString().slice(0, 16);
 
+const monday = 1;
+
 function AndroidDialog({ mode, value, onPick, onClose }: WallClockPickerProps) {
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
@@ -23,14 +25,19 @@ function AndroidDialog({ mode, value, onPick, onClose }: WallClockPickerProps) {
       timeZoneName,
       is24Hour: true,
       value: toDate(value),
+      firstDayOfWeek: monday,
       onDismiss: onClose,
+      onError: onClose,
       onValueChange(_event, date) {
         onClose();
         onPick(toWallTime(date));
       },
     }),
   );
-  useEffect(() => void open(), [mode]);
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
   return null;
 }
 

@@ -28,6 +28,8 @@ export function formatDate(value: LocalDate | WallTime): string {
 
 export const formatLongDate = (value: LocalDate | WallTime) => inAppLanguage(dayOf(value), 'EEEE, d MMMM');
 
+export const formatShortWeekday = (value: LocalDate | WallTime) => inAppLanguage(dayOf(value), 'EEE');
+
 /** `day` runs from 1, Monday, to 7. */
 export const formatWeekday = (day: number, width: 'short' | 'long' = 'long') =>
   inAppLanguage(setISODay(new Date(), day), width === 'long' ? 'EEEE' : 'EEE');

@@ -1,0 +1,75 @@
+import { createResourceInput, type CreateResourceInput } from '@mohur/contract';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSchemaForm } from '../../hooks/forms';
+import { useDeleteResource, useSaveResource } from '../../hooks/resources';
+import { announceSuccess } from '../../lib/announcements';
+import { goBack } from '../../lib/navigation';
+import { confirm } from '../../stores/confirmation';
+import { FormScreen, NumberField, TextField } from '../forms';
+import { IconButton } from '../ui';
+import { TypeChips } from './TypeChips';
+
+function DeleteButton({ id, label, onDeleted }: { id: string; label: string; onDeleted: () => void }) {
+  const { t } = useTranslation();
+  const remove = useDeleteResource(id);
+
+  async function askAndDelete() {
+    const agreed = await confirm({
+      title: t('resources.deleteTitle', { label }),
+      message: t('resources.deleteMessage'),
+      action: t('common.delete'),
+      destructive: true,
+    });
+    if (agreed) remove.mutate(undefined, { onSuccess: onDeleted });
+  }
+  return (
+    <IconButton
+      icon="trash-outline"
+      label={t('common.remove')}
+      disabled={remove.isPending}
+      onPress={askAndDelete}
+    />
+  );
+}
+
+export function ResourceForm({ id, values }: { id?: string; values: CreateResourceInput }) {
+  const { t } = useTranslation();
+  const form = useSchemaForm(createResourceInput, values);
+  const save = useSaveResource(id);
+  const type = useWatch({ control: form.control, name: 'type' });
+  const [isDeleted, setIsDeleted] = useState(false);
+
+  function leave() {
+    announceSuccess(isDeleted ? t('resources.deleted', { label: values.label }) : t('common.saved'));
+    goBack();
+  }
+
+  return (
+    <FormScreen
+      title={id ? values.label : t('resources.add')}
+      action={id && <DeleteButton id={id} label={values.label} onDeleted={() => setIsDeleted(true)} />}
+      form={form}
+      // A deletion ends the form as a save does, with no question about unsaved changes.
+      save={{ ...save, isSuccess: save.isSuccess || isDeleted }}
+      onSaved={leave}
+    >
+      <TypeChips value={type} onChange={(chosen) => form.setValue('type', chosen, { shouldDirty: true })} />
+      <TextField
+        form={form}
+        name="label"
+        label={t('resources.label')}
+        hint={t(`resources.labelHints.${type}`)}
+        keyboard="name"
+        next="capacity"
+      />
+      <NumberField
+        form={form}
+        name="capacity"
+        label={t('resources.capacity')}
+        hint={t('resources.capacityHint')}
+      />
+    </FormScreen>
+  );
+}
