@@ -109,6 +109,7 @@ test('a hotel desk runs a three-night stay', async ({ page, phone, t }) => {
     await turnPickerTo(page, date);
     await expect(phone.text(t(`reservations.phases.${phase}`))).toBeVisible();
   }
+  await phone.text('Anna Weber').click();
   await phone.tap(t('reservations.moves.checked_out'));
   await expect(phone.text(t('reservations.statuses.checked_out'))).toBeVisible();
 });
