@@ -10,6 +10,7 @@ export const menuErrors = {
   too_many_categories: { status: 409, message: 'A menu holds at most {{limit}} categories.' },
   too_many_products: { status: 409, message: 'A menu holds at most {{limit}} products.' },
   product_not_at_branch: { status: 409, message: "This product isn't on this branch's menu." },
+  price_too_high: { status: 422, message: 'That price is too high.' },
   price_below_zero: { status: 422, message: 'With its cheapest options, this would cost less than nothing.' },
 };
 
@@ -30,7 +31,7 @@ export const optionChoiceFields = z.object({
   /** Send it back unchanged, so that baskets which hold the choice stay good. */
   id: id.optional(),
   name: menuName,
-  priceDifference: z.int().min(-menuLimits.price).max(menuLimits.price),
+  priceDifference: z.int().min(-menuLimits.price, 'price_too_high').max(menuLimits.price, 'price_too_high'),
 });
 
 export const optionGroupFields = z.object({
@@ -56,7 +57,7 @@ export const productFields = z.object({
   categoryId: id,
   name: menuName,
   description: localizedText(4096),
-  price: z.int().min(0).max(menuLimits.price),
+  price: z.int().min(0).max(menuLimits.price, 'price_too_high'),
   /** Only ever the business's own. */
   currency: text(3).toUpperCase().optional(),
   imageUrl: imageInput,

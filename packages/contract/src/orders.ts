@@ -16,6 +16,7 @@ export const orderErrors = {
     status: 409,
     message: 'Someone else has just changed this order. Check it and try again.',
   },
+  order_customer_fixed: { status: 409, message: 'An online order stays with the customer who placed it.' },
   ordering_off: { status: 409, message: "This branch doesn't take online orders." },
   ordering_paused: { status: 409, message: 'This branch has paused online orders.' },
   ordering_closed: { status: 409, message: 'This branch is closed right now.' },
@@ -35,6 +36,9 @@ export const canMoveOrder = (from: OrderStatus, to: OrderStatus) =>
   isOrderOpen(from) && (to === nextOrderStatus[from] || to === 'cancelled');
 
 export const canEditOrder = (status: OrderStatus) => status === 'new' || status === 'in_progress';
+
+/** A new order that has waited this long is overdue. */
+export const answerWithinMinutes = 5;
 
 /** With the menu's highest price, these keep any total a safe integer. */
 export const orderLimits = { lines: 100, qty: 999, choices: 50, label: 60, note: 500, reason: 200 };
@@ -97,6 +101,7 @@ export const listedOrderSchema = z.object({
   cancelReason: z.string().nullable(),
   /** For an online order: when it was placed, plus the branch's preparation time. */
   expectedReadyAt: instant.nullable(),
+  localExpectedReadyAt: z.string().nullable(),
   version: z.int(),
   createdAt: instant,
   localCreatedAt: z.string(),

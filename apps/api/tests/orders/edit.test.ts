@@ -5,6 +5,7 @@ import {
   choiceIdsOf,
   countStatus,
   createCafeWithMenu,
+  createOnlineOrder,
   createOrder,
   createProduct,
   markSoldOut,
@@ -85,6 +86,14 @@ it('refuses an edit once the order is ready', async () => {
   const order = await advanceOrder(cafe, await createOrder(cafe), 'ready');
 
   expect((await edit(cafe, order, { items: [some(cafe.latte, 1)] })).body.code).toBe('order_locked');
+});
+
+it('keeps an online order with the customer who placed it', async () => {
+  const cafe = await createCafeWithMenu();
+
+  const response = await edit(cafe, await createOnlineOrder(cafe), { customerId: null });
+
+  expect(response.body.code).toBe('order_customer_fixed');
 });
 
 it('refuses to remove the last line', async () => {

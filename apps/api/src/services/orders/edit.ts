@@ -18,6 +18,8 @@ export function editOrder(
     const { tableLabel, note, customerId, version } = { ...order, ...input };
     if (!canEditOrder(order.status)) throw new Refusal('order_locked', { details: { status: order.status } });
     if (version !== order.version) throw new Refusal('order_changed');
+    if (order.source === 'online' && customerId !== order.customerId)
+      throw new Refusal('order_customer_fixed');
     if (customerId && customerId !== order.customerId) await holdCustomer(transaction, member, customerId);
 
     const now = context.clock();

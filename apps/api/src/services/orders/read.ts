@@ -67,6 +67,7 @@ function presentOrder(actor: Actor, { lines: orderLines, ...order }: OrderRow): 
   return {
     ...order,
     localCreatedAt: wallTimeAt(order.createdAt, timezone),
+    localExpectedReadyAt: order.expectedReadyAt && wallTimeAt(order.expectedReadyAt, timezone),
     items: orderLines.map((line) => ({
       ...line,
       name: pickTranslation(line.translatedName, defaultLanguage, defaultLanguage),

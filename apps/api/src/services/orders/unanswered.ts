@@ -1,11 +1,11 @@
-import type { Instant } from '@mohur/contract';
+import { answerWithinMinutes, type Instant } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { enqueue } from '../../jobs/queue';
 import { addTime } from '../../support/time';
 
-const becameOverdueAt = sql<Instant>`orders.created_at + interval '5 minutes'`;
+const becameOverdueAt = sql<Instant>`orders.created_at + make_interval(mins => ${answerWithinMinutes})`;
 
 export function fromUnansweredOrders(database: Database, now: Instant) {
   return database
