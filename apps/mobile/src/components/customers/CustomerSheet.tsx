@@ -27,6 +27,7 @@ export function CustomerSheet({ isOpen, onClose, onPick }: Props) {
       title={t('cards.chooseCustomer')}
       isOpen={isOpen}
       onClose={onClose}
+      onClosed={() => setSearch('')}
       toolbar={<SearchBar label={t('cards.search')} onSearch={setSearch} />}
     >
       <PagedList

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { haptics } from '../../lib/announcements';
 import { colors, radius, sizes, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -9,23 +10,37 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  count?: number;
 }
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   icon?: IconName;
+  /** Shown beside the label, unless it is nought. */
+  count?: number;
   selected?: boolean;
   disabled?: boolean;
   role?: 'radio' | 'checkbox' | 'tab' | 'button';
   onPress: () => void;
 }
 
-export function Chip({ label, icon, selected, disabled, role = 'radio', onPress }: ChipProps) {
+export function Chip({
+  label,
+  icon,
+  count,
+  selected,
+  disabled,
+  role = 'radio',
+  onPress,
+  onLayout,
+}: ChipProps) {
   const color = selected ? 'onNavy' : 'navy';
   const shownIcon = role === 'checkbox' && selected ? 'checkmark' : icon;
   return (
     <Touchable
       role={role}
+      aria-label={count ? `${label}, ${count}` : label}
+      onLayout={onLayout}
       aria-selected={role === 'tab' ? selected : undefined}
       aria-checked={role === 'radio' || role === 'checkbox' ? selected : undefined}
       disabled={disabled}
@@ -39,6 +54,13 @@ export function Chip({ label, icon, selected, disabled, role = 'radio', onPress 
       <Text variant="label" color={color}>
         {label}
       </Text>
+      {count ? (
+        <View style={styles.count}>
+          <Text variant="label" centered>
+            {count}
+          </Text>
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -49,10 +71,21 @@ interface ChipTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** One line of chips that scrolls from edge to edge of the page. */
+const previousChipPeek = 90;
+
+/** One line of chips that scrolls from edge to edge of the page. Choosing one brings the next into view. */
 export function ChipTabs<Value>({ choices, value, onChange }: ChipTabsProps<Value>) {
+  const strip = useRef<ScrollView>(null);
+  const offsets = useRef(new Map<Value, number>());
+
+  function choose(chosen: Value) {
+    strip.current?.scrollTo({ x: Math.max(0, (offsets.current.get(chosen) ?? 0) - previousChipPeek) });
+    onChange(chosen);
+  }
+
   return (
     <ScrollView
+      ref={strip}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -67,7 +100,9 @@ export function ChipTabs<Value>({ choices, value, onChange }: ChipTabsProps<Valu
           label={choice.label}
           icon={choice.icon}
           selected={choice.value === value}
-          onPress={() => onChange(choice.value)}
+          count={choice.count}
+          onPress={() => choose(choice.value)}
+          onLayout={({ nativeEvent }) => offsets.current.set(choice.value, nativeEvent.layout.x)}
         />
       ))}
     </ScrollView>
@@ -90,6 +125,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.navy, backgroundColor: colors.navy },
+  count: {
+    minWidth: 24,
+    marginRight: -6,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.recessed,
+  },
   strip: { flexGrow: 0, marginHorizontal: -space.margin },
   stripContent: { gap: space.small, paddingHorizontal: space.margin },
 });

@@ -14,6 +14,8 @@ interface Props<Item> {
     fetchNextPage?: (options: { cancelRefetch: boolean }) => unknown;
   };
   renderItem: (item: Item) => ReactElement;
+  /** For a list of unlike rows, so that a row is recycled only into one of its kind. */
+  kindOf?: (item: Item) => string;
   empty: ReactElement | null;
   /** Scrolls away with the list. */
   header?: ReactNode;
@@ -22,7 +24,13 @@ interface Props<Item> {
 const Gap = () => <View style={styles.gap} />;
 
 /** Rows are recycled: a row that holds state needs a `key` on the part that holds it. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>) {
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  kindOf,
+  empty,
+  header,
+}: Props<Item>) {
   const items = shownData(query);
   const pull = usePullToRefresh(query.refetch);
 
@@ -32,6 +40,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => renderItem(item)}
+      getItemType={kindOf}
       ItemSeparatorComponent={Gap}
       ListHeaderComponent={
         <Column gap="margin" style={header || query.error ? styles.header : undefined}>

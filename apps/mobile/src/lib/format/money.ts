@@ -1,4 +1,5 @@
 import { currencyDecimals } from '@mohur/contract';
+import { i18n } from '../../i18n';
 import { formatNumber } from './numbers';
 
 const symbols: Record<string, string> = { AZN: '₼', EUR: '€', GBP: '£', TRY: '₺', USD: '$' };
@@ -12,3 +13,13 @@ export function formatAmount(minorUnits: number, currency: string): string {
 
 export const formatMoney = (minorUnits: number, currency: string) =>
   `${formatAmount(minorUnits, currency)}\u00a0${currencySymbol(currency)}`;
+
+/** For a price field: without thousands separators, which `parsePrice` might take for a decimal one. */
+export const formatEditableAmount = (minorUnits: number, currency: string) =>
+  formatAmount(minorUnits, currency).replaceAll(i18n.t('common.thousandsSeparator'), '');
+
+/** `Large +1.00 ₼`, or the name alone where the price doesn't change. */
+export function withPriceDifference(name: string, minorUnits: number, currency: string): string {
+  if (minorUnits === 0) return name;
+  return `${name} ${minorUnits > 0 ? '+' : '−'}${formatMoney(Math.abs(minorUnits), currency)}`;
+}

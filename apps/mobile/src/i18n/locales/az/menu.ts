@@ -1,1 +1,64 @@
-export const menu = { title: 'menu' };
+import type * as en from '../en/menu';
+
+export const menu: typeof en.menu = {
+  title: 'Menyu',
+  search: 'Menyuda axtar',
+  add: 'Yeni məhsul',
+  addFirst: 'İlk məhsulu əlavə et',
+  edit: 'Məhsula düzəliş',
+  emptyTitle: 'Menyu hələ boşdur',
+  emptyMessage:
+    'Satdıqlarınızı əlavə edin. Komandanız menyudan sifariş götürür, müştərilər isə onu öz tətbiqində görür.',
+  askManager: 'Menecerdən bu filial üçün məhsul əlavə etməsini xahiş edin.',
+  name: 'Ad',
+  price: 'Qiymət',
+  category: 'Kateqoriya',
+  photo: 'Şəkil',
+  description: 'Təsvir',
+  available: 'Satışdadır',
+  availableHint: 'Bütün filiallarda satışı dayandırmaq üçün söndürün.',
+  soldOutHint: 'Yalnız {{branch}} filialında. Sabah özü satışa qayıdır.',
+  standings: { soldOut: 'Bu gün bitib', unavailable: 'Satışda yoxdur', elsewhere: 'Bu filialda yoxdur' },
+  delete: 'Məhsulu sil',
+  deleteTitle: '{{name}} silinsin?',
+  deleteMessage: 'Bütün filialların menyusundan çıxacaq. Verilmiş sifarişlər dəyişmir.',
+};
+
+export const menuCategories: typeof en.menuCategories = {
+  title: 'Kateqoriyalar',
+  hint: 'Sıranı dəyişmək üçün tutacağı basıb sürüşdürün. Adı dəyişmək üçün ona toxunun.',
+  add: 'Yeni kateqoriya',
+  addFirst: 'Kateqoriya əlavə et',
+  rename: 'Kateqoriyanın adını dəyiş',
+  name: 'Kateqoriyanın adı',
+  nameHint: 'Məsələn, Qəhvə, Səhər yeməyi və ya Şirniyyat.',
+  emptyTitle: 'Kateqoriya ilə başlayın',
+  emptyMessage: 'Hər məhsul bir kateqoriyaya aiddir, məsələn, Qəhvə və ya Şirniyyat.',
+  productCount_one: '{{count}} məhsul',
+  productCount_other: '{{count}} məhsul',
+  locked: '{{name}} başqa filiallarla ortaqdır',
+  delete: 'Kateqoriyanı sil',
+  deleteNamed: 'Sil: {{name}}',
+  deleteEmpty: 'İçində məhsul yoxdur.',
+  deleteWithProducts_one: 'İçindəki {{count}} məhsul da bütün filiallardan silinəcək. Sifarişlər dəyişmir.',
+  deleteWithProducts_other: 'İçindəki {{count}} məhsul da bütün filiallardan silinəcək. Sifarişlər dəyişmir.',
+};
+
+export const menuOptions: typeof en.menuOptions = {
+  title: 'Seçimlər',
+  hint: 'Ölçü, süd və ya əlavələr. Yalnız biri seçilən qrupda birinci seçim standartdır.',
+  addGroup: 'Seçim qrupu əlavə et',
+  removeGroup: 'Bu qrupu sil',
+  removeGroupTitle: 'Bu qrup silinsin?',
+  removeGroupMessage: 'Məhsulu yadda saxlayanda qrupun seçimləri də silinəcək.',
+  groupName: 'Qrupun adı',
+  kind: 'Müştəri seçir',
+  kinds: { one: 'Birini', any: 'İstədiyi qədər' },
+  choice: 'Seçim {{number}}',
+  choiceName: 'Seçimin adı',
+  addChoice: 'Seçim əlavə et',
+  removeChoice: 'Sil: {{name}}',
+  difference: 'Qiymət fərqi',
+  makeCheaper: 'Qiymətdən çıx',
+  makeDearer: 'Qiymətə əlavə et',
+};

@@ -1,0 +1,83 @@
+import { orderTotal, type Order } from '@mohur/contract';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBasket } from '../../hooks/basket';
+import { useMembership } from '../../hooks/membership';
+import { useMenu } from '../../hooks/menu';
+import { useSaveOrder } from '../../hooks/orders';
+import { useSteps } from '../../hooks/steps';
+import { useMoney } from '../../hooks/wording';
+import { announceSuccess } from '../../lib/announcements';
+import { dotted } from '../../lib/format';
+import { goBack } from '../../lib/navigation';
+import { useIsOffline } from '../../stores/offline';
+import { Button, Notice, Screen, ScrollBody } from '../ui';
+import { BasketDetails } from './BasketDetails';
+import { BasketLines } from './BasketLines';
+import { ProductPicker } from './ProductPicker';
+
+/** Takes a new order, starting from the menu, or edits one, starting from its lines. */
+export function OrderEditor({ branchId, order }: { branchId: string; order?: Order }) {
+  const { t } = useTranslation();
+  const money = useMoney();
+  const isOffline = useIsOffline();
+  const branch = useMembership().branches.find(({ id }) => id === branchId);
+  const menu = useMenu(branchId);
+  const basket = useBasket(menu.data, order);
+  const save = useSaveOrder(branchId, order);
+  const [step, setStep] = useSteps(order ? 'review' : 'menu', {
+    isChanged: basket.isChanged,
+    isSaved: save.isSuccess,
+  });
+
+  const finish = useEffectEvent(({ number }: Order) => {
+    announceSuccess(t(order ? 'basket.changed' : 'basket.placed', { number }));
+    goBack();
+  });
+
+  // Leaves from an effect, after the render that lifted the question about discarding changes.
+  useEffect(() => {
+    if (save.data) finish(save.data);
+  }, [save.data]);
+
+  const frame = {
+    title: order ? t('orders.numbered', { number: order.number }) : t('orders.add'),
+    subtitle: branch?.name,
+  };
+  const total = money(orderTotal(basket.lines));
+  const isEmpty = basket.lines.length === 0;
+  const isSaving = save.isPending || save.isSuccess;
+
+  if (step === 'menu') {
+    const review = (
+      <Button
+        label={dotted(t('basket.review'), total)}
+        disabled={isEmpty}
+        onPress={() => setStep('review')}
+      />
+    );
+    return <ProductPicker {...frame} footer={review} menu={menu} basket={basket} branchId={branchId} />;
+  }
+
+  const submit = (
+    <Button
+      label={dotted(t(order ? 'common.save' : 'basket.place'), total)}
+      disabled={isEmpty || isOffline}
+      busy={isSaving}
+      onPress={() => save.mutate(basket.input)}
+    />
+  );
+  return (
+    <Screen {...frame} footer={submit}>
+      <ScrollBody>
+        {order?.version !== basket.version && !isSaving && (
+          <Notice tone="danger" icon="alert-circle-outline" message={t('basket.changedElsewhere')}>
+            <Button compact variant="secondary" label={t('basket.startAgain')} onPress={basket.startAgain} />
+          </Notice>
+        )}
+        <BasketLines basket={basket} branchId={branchId} onAddMore={() => setStep('menu')} />
+        <BasketDetails basket={basket} isCustomerFixed={order?.source === 'online'} />
+      </ScrollBody>
+    </Screen>
+  );
+}

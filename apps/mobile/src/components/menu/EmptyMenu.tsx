@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { useCan } from '../../hooks/membership';
+import { EmptyState } from '../ui';
+
+export function EmptyMenu() {
+  const { t } = useTranslation();
+  const canManage = useCan('menu.manage');
+  return (
+    <EmptyState
+      icon="restaurant-outline"
+      title={t('menu.emptyTitle')}
+      message={t(canManage ? 'menu.emptyMessage' : 'menu.askManager')}
+      action={canManage && { label: t('menu.addFirst'), onPress: () => router.push('/menu/products/new') }}
+    />
+  );
+}
+
+export function NoCategories() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="albums-outline"
+      title={t('menuCategories.emptyTitle')}
+      message={t('menuCategories.emptyMessage')}
+      action={{ label: t('menuCategories.addFirst'), onPress: () => router.push('/menu/categories/new') }}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useMembership } from '../../hooks/membership';
+import { currencySymbol, formatEditableAmount } from '../../lib/format';
+import { TextField, useField, type TextFieldProps } from '../forms';
+import { IconButton, Text } from '../ui';
+
+/** Holds a price as it is typed, for the form's schema to read with `parsePrice`. */
+export function PriceField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
+  const { currency } = useMembership().business;
+  return (
+    <TextField
+      inputMode="decimal"
+      maxLength={18}
+      placeholder={formatEditableAmount(0, currency)}
+      leading={<Text color="secondary">{currencySymbol(currency)}</Text>}
+      {...props}
+    />
+  );
+}
+
+/** Has a button for the sign, because the decimal keypad has no minus. */
+export function PriceDifferenceField<Values extends FieldValues, Output>(
+  props: TextFieldProps<Values, Output>,
+) {
+  const { t } = useTranslation();
+  const { value, onChange } = useField(props);
+  const typed: string = value ?? '';
+  const isNegative = typed.startsWith('-');
+  const sign = (
+    <IconButton
+      variant="quiet"
+      icon={isNegative ? 'add-circle-outline' : 'remove-circle-outline'}
+      label={t(isNegative ? 'menuOptions.makeDearer' : 'menuOptions.makeCheaper')}
+      onPress={() => onChange(isNegative ? typed.slice(1) : `-${typed}`)}
+    />
+  );
+  return <PriceField trailing={sign} {...props} />;
+}
