@@ -5,6 +5,7 @@ import {
   clock,
   createAppCustomer,
   createCafe,
+  createReservation,
   moveReservation,
   requestReservation,
   runSql,
@@ -78,4 +79,15 @@ it("keeps an erased customer's reservation without their name, phone or note", a
   expect(await runSql('select * from reservations where id = $1', [request.id])).toMatchObject([
     { customer_id: null, guest_name: '', guest_phone: null, search_text: '', note: null },
   ]);
+});
+
+it('erases the answer kept from before the customer was linked', async () => {
+  const { id } = await createReservation(cafe);
+  await cafe.owner.patch(`/reservations/${id}`, { customerId: customer.id });
+
+  await cafe.platform.delete(`/customers/${customer.id}`);
+
+  expect(await runSql('select key from idempotency_keys where business_id = $1', [cafe.business.id])).toEqual(
+    [],
+  );
 });
