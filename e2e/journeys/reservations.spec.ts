@@ -58,7 +58,7 @@ test.describe('on a phone in London', () => {
       await expect(phone.text(t('reservations.sources.online'))).toBeVisible();
       await phone.tap(t('reservations.moves.confirmed'));
       await expect(phone.text(t('reservations.overlapTitle', { label: 'T1' }))).toBeVisible();
-      await phone.tap(t('reservations.overlapDismissal'));
+      await phone.tap(t('reservations.goBack'));
       await phone.tap(t('common.edit'));
       await expect(page.getByRole('radio', { name: table('T1', 'taken') })).toBeChecked();
       await phone.tap(table('T2', 'free'), 'radio');
@@ -68,7 +68,9 @@ test.describe('on a phone in London', () => {
 
     await test.step('seats the party and sees it out', async () => {
       await phone.tap(t('reservations.moves.seated'));
+      await phone.tap(t('reservations.warnings.earlyArrival.action'));
       await phone.tap(t('reservations.moves.completed'));
+      await phone.tap(t('reservations.warnings.earlyDeparture.action'));
       await expect(phone.text(t('reservations.statuses.completed'))).toBeVisible();
     });
 
@@ -111,5 +113,6 @@ test('a hotel desk runs a three-night stay', async ({ page, phone, t }) => {
   }
   await phone.text('Anna Weber').click();
   await phone.tap(t('reservations.moves.checked_out'));
+  await phone.tap(t('reservations.warnings.earlyDeparture.action'));
   await expect(phone.text(t('reservations.statuses.checked_out'))).toBeVisible();
 });

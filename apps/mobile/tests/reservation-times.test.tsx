@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { WallClockPicker } from '../src/lib/device/wall-clock-picker';
-import { endAfterMove, stayPhaseOn, usualStart } from '../src/lib/reservations/schedule';
+import { endAfterMove, inWorkingOrder, stayPhaseOn, usualStart } from '../src/lib/reservations/schedule';
 import { tracksOf } from '../src/lib/reservations/timeline';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -39,6 +39,21 @@ describe('times', () => {
   it('starts a reservation for today at the next half hour', () => {
     expect(usualStart('table', date, `${date}T23:41`)).toBe('2027-03-29T00:00');
   });
+});
+
+it('lists comings and goings by time, then who stays on, then what is over', () => {
+  const leaving = {
+    ...table('00:00', '12:00', 'checked_in'),
+    resourceType: 'room',
+    localStart: '2027-03-25T14:00',
+  };
+  const staying = { ...leaving, localEnd: '2027-03-30T12:00' };
+  const over = table('08:00', '09:00', 'completed');
+  const brunch = table('11:00', '12:00');
+
+  const listed = inWorkingOrder({ date, reservations: [staying, leaving, over, brunch] });
+
+  expect(listed).toEqual([brunch, leaving, staying, over]);
 });
 
 describe('the timeline at 18:50', () => {

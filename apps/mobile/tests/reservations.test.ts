@@ -14,6 +14,7 @@ import {
   screen,
   tap,
   type,
+  waitFor,
   waitUntilGone,
 } from './support';
 
@@ -96,7 +97,7 @@ describe('the form', () => {
     expect(await saveAndRead(cafe)).toMatchObject({ customerId: customer.id, guestPhone: customer.phone });
   });
 
-  it("says at the field why a time doesn't exist", async () => {
+  it("says in a toast and at the field why a time doesn't exist", async () => {
     await openApp((await createCafe({ timezone: 'Europe/London' })).staff, '/reservations/new');
 
     await type('Guest', 'Anna');
@@ -104,7 +105,7 @@ describe('the form', () => {
     await pickOnClock('Start: time', '01:30');
     await tap('Save');
 
-    expect(await screen.findAllByRole('alert', { name: /the clocks go forward/ })).not.toHaveLength(0);
+    await waitFor(() => expect(screen.getAllByText(/the clocks go forward/).length).toBe(2));
   });
 });
 
@@ -159,12 +160,21 @@ describe('a reservation', () => {
     expect(await screen.findByRole('button', { name: 'Seat' })).toBeOnTheScreen();
   });
 
+  it('asks before seating a party that is due another day', async () => {
+    const cafe = await createCafe();
+    await openApp(cafe.staff, `/reservations/${(await createReservation(cafe, dinner)).id}`);
+
+    await tap('Seat');
+
+    expect(await screen.findByText('Is the guest here already?')).toBeOnTheScreen();
+  });
+
   it('asks before cancelling', async () => {
     const cafe = await createCafe();
     await openApp(cafe.staff, `/reservations/${(await createReservation(cafe, dinner)).id}`);
 
-    await tap('Cancel');
     await tap('Cancel reservation');
+    await tap('Yes, cancel it');
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import type { LocalDate, Reservation } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useMinuteRefresh, useReservationDay, useReservationRequests } from '../../hooks/reservations';
-import { dateOf, dueMove } from '../../lib/reservations/schedule';
+import { dateOf, dueMove, inWorkingOrder } from '../../lib/reservations/schedule';
 import { Column, EmptyState, PagedList, QueryView, ScrollBody } from '../ui';
 import { DayHeading } from './DayHeading';
 import { PinnedRequests } from './PinnedRequests';
@@ -63,7 +63,7 @@ export function DayView({ branchId, date, onDateChange, isTimeline }: Props) {
   }
   return (
     <PagedList
-      query={{ data: day.data?.reservations, error: day.error, refetch }}
+      query={{ data: day.data && inWorkingOrder(day.data), error: day.error, refetch }}
       header={header}
       renderItem={renderRow}
       empty={

@@ -34,7 +34,7 @@ export function ReservationBook({ branchId }: { branchId: string }) {
       </Column>
       {!search && (
         <IconButton
-          icon={isTimeline ? 'list-outline' : 'grid-outline'}
+          icon={isTimeline ? 'list-outline' : 'time-outline'}
           label={t(isTimeline ? 'reservations.showList' : 'reservations.showTimeline')}
           onPress={() => setIsTimeline(!isTimeline)}
         />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/membership';
 import { useMinuteRefresh } from '../../hooks/reservations';
-import { formatLongDate, formatTime } from '../../lib/format';
+import { dotted, formatDate, formatShortWeekday, formatTime } from '../../lib/format';
 import { nightsOf } from '../../lib/reservations/schedule';
 import { guestOf } from '../../lib/reservations/wording';
 import { CallButton } from '../customers/CallButton';
@@ -33,7 +33,7 @@ function Moment({ label, time }: { label: string; time: string }) {
     <Column gap="none" fill>
       <Caption>{label}</Caption>
       <Text variant="title">{formatTime(time)}</Text>
-      <Caption color="navy">{formatLongDate(time)}</Caption>
+      <Caption color="navy">{dotted(formatShortWeekday(time), formatDate(time))}</Caption>
     </Column>
   );
 }

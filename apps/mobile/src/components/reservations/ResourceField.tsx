@@ -58,10 +58,7 @@ export function ResourceField<Values extends FieldValues, Output>({
   const chosen = resources.find((resource) => labelKeyOf(resource.label) === labelKeyOf(value ?? ''));
 
   return (
-    <Field
-      {...frame}
-      hint={t(resources.length > 0 ? 'reservations.labelHintWithChoices' : 'reservations.labelHint')}
-    >
+    <Field {...frame}>
       {resources.length > 0 && (
         <Inline gap="small" wrap role="radiogroup">
           {resources.map((resource) => (
@@ -83,6 +80,7 @@ export function ResourceField<Values extends FieldValues, Output>({
       )}
       <TextBox
         ref={attachInput}
+        placeholder={t(resources.length > 0 ? 'reservations.labelHintWithChoices' : 'reservations.labelHint')}
         label={label}
         value={value ?? ''}
         onChangeText={onChange}

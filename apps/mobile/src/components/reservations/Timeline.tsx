@@ -3,13 +3,11 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { dateOf, minutesInDay } from '../../lib/reservations/schedule';
-import { hourMarks, minuteOn, tracksOf, type Track } from '../../lib/reservations/timeline';
+import { hourMarks, minuteOn, openingMinute, tracksOf, type Track } from '../../lib/reservations/timeline';
 import { colors, space } from '../../theme';
 import { NoResources } from '../resources/NoResources';
 import { Panel, Text } from '../ui';
 import { heightOf, laneText, shareOfDay, TimelineTrack } from './TimelineTrack';
-
-const noon = 12 * 60;
 
 function TrackLabel({ track }: { track: Track }) {
   const { t } = useTranslation();
@@ -55,7 +53,7 @@ function Grid({ tracks, hoursApart, now }: { tracks: Track[]; hoursApart: number
   );
 }
 
-/** A point to the minute, opened a little before the minute of interest. */
+/** Each minute is one point wide. */
 function HourScroller({ opensAt, children }: { opensAt: number; children: ReactNode }) {
   const scroller = useRef<ScrollView>(null);
   return (
@@ -63,9 +61,7 @@ function HourScroller({ opensAt, children }: { opensAt: number; children: ReactN
       ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() =>
-        scroller.current?.scrollTo({ x: Math.max(Math.floor(opensAt / 60 - 0.25), 0) * 60, animated: false })
-      }
+      onContentSizeChange={() => scroller.current?.scrollTo({ x: opensAt, animated: false })}
       contentContainerStyle={styles.wholeDay}
     >
       {children}
@@ -77,9 +73,6 @@ function HourScroller({ opensAt, children }: { opensAt: number; children: ReactN
 function Board({ day, type, tracks }: { day: ReservationDay; type: ResourceType; tracks: Track[] }) {
   const { t } = useTranslation();
   const now = day.date === dateOf(day.localNow) ? minuteOn(day.date, day.localNow) : undefined;
-  const starts = tracks
-    .flatMap((track) => track.blocks.map((block) => block.from))
-    .filter((from) => from > 0);
 
   return (
     <Panel style={styles.board}>
@@ -96,7 +89,7 @@ function Board({ day, type, tracks }: { day: ReservationDay; type: ResourceType;
       {type === 'room' ? (
         <Grid tracks={tracks} hoursApart={6} now={now} />
       ) : (
-        <HourScroller opensAt={now ?? (starts.length > 0 ? Math.min(...starts) : noon)}>
+        <HourScroller opensAt={openingMinute(tracks, now)}>
           <Grid tracks={tracks} hoursApart={1} now={now} />
         </HourScroller>
       )}

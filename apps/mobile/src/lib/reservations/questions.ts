@@ -1,4 +1,11 @@
-import { overlapSchema, type Overlap, type Reservation, type ReservationMove } from '@mohur/contract';
+import {
+  calledOffStatuses,
+  overlapSchema,
+  type Instant,
+  type Overlap,
+  type Reservation,
+  type ReservationMove,
+} from '@mohur/contract';
 import { i18n } from '../../i18n';
 import { confirm } from '../../stores/confirmation';
 import { haptics } from '../announcements';
@@ -16,7 +23,7 @@ function agreesToOverlap({ label, clashes }: Overlap) {
     title: i18n.t('reservations.overlapTitle', { label }),
     message: lines.join('\n\n'),
     action: i18n.t('reservations.overlapAction'),
-    dismissal: i18n.t('reservations.overlapDismissal'),
+    dismissal: i18n.t('reservations.goBack'),
     destructive: true,
   });
 }
@@ -32,17 +39,28 @@ export async function askingAboutOverlap(send: (allowOverlap: boolean) => Promis
   }
 }
 
-/** Only the moves that call a reservation off are asked about. */
+const halfADay = 12 * 60 * 60 * 1000;
+const isFarAhead = (instant: Instant) => Date.parse(instant) - Date.now() > halfADay;
+
+/** No move can be undone, so calling off is asked about, and so is a move too early to be likely. */
+function warningFor({ start, end }: Reservation, move: ReservationMove) {
+  if (move === 'declined' || move === 'cancelled') return move;
+  if (move === 'checked_in' && isFarAhead(start)) return 'earlyArrival';
+  if (move === 'completed' && isFarAhead(end)) return 'earlyDeparture';
+  return undefined;
+}
+
 export async function agreesToMove(reservation: Reservation, move: ReservationMove) {
-  if (move !== 'declined' && move !== 'cancelled') return true;
+  const warning = warningFor(reservation, move);
+  if (!warning) return true;
   return confirm({
-    title: i18n.t(`reservations.warnings.${move}.title`),
+    title: i18n.t(`reservations.warnings.${warning}.title`),
     message: i18n.t('reservations.warnings.message', {
       name: guestOf(reservation),
       when: describePeriod(reservation),
     }),
-    action: i18n.t(`reservations.warnings.${move}.action`),
-    dismissal: i18n.t('reservations.warnings.keep'),
-    destructive: true,
+    action: i18n.t(`reservations.warnings.${warning}.action`),
+    dismissal: i18n.t('reservations.goBack'),
+    destructive: calledOffStatuses.includes(move),
   });
 }

@@ -1,6 +1,7 @@
 import {
   addWallMinutes,
   calledOffStatuses,
+  editableReservationStatuses,
   resourceTypes,
   wallMinutesBetween,
   type LocalDate,
@@ -32,6 +33,22 @@ export function stayPhaseOn(date: LocalDate, stay: Period): (typeof stayPhases)[
   if (nightsOf(stay) === 0) return undefined;
   if (date === dateOf(stay.localStart)) return 'arriving';
   return date === dateOf(stay.localEnd) ? 'leaving' : 'staying';
+}
+
+/** The day's comings and goings by time, then the guests who stay on, then what is over. */
+export function inWorkingOrder({ date, reservations }: ReservationDay): Reservation[] {
+  function placeOf(reservation: Reservation) {
+    const phase = stayPhaseOn(date, reservation);
+    if (!editableReservationStatuses.includes(reservation.status)) return minutesInDay + 1;
+    if (phase === 'staying') return minutesInDay;
+    return wallMinutesBetween(
+      midnightOf(date),
+      phase === 'leaving' ? reservation.localEnd : reservation.localStart,
+    );
+  }
+  return [...reservations].sort(
+    (one, other) => placeOf(one) - placeOf(other) || wallMinutesBetween(other.localStart, one.localStart),
+  );
 }
 
 /** `count` and `guests` are of those that start that day, as on Home. */

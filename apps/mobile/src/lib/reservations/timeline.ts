@@ -39,6 +39,8 @@ export type Track = Subject & { blocks: Block[]; slots: Slot[] };
 const drawnStatuses: ReservationStatus[] = ['requested', 'confirmed', 'checked_in', 'completed'];
 const shortestGap = { table: 30, service: 30, room: 4 * 60 };
 const shortestPiece = 45;
+const noon = 12 * 60;
+const lookBack = { least: 20, most: 90 };
 export const hourMarks = Array.from({ length: 24 }, (_, hour) => hour * 60);
 
 /** A time on another day counts as this day's nearer edge. */
@@ -120,4 +122,15 @@ export function tracksOf(day: ReservationDay): Track[] {
     const blocks = blocksOf(day, reservations);
     return { ...subject, blocks, slots: subject.label ? slotsAround(blocks, day, subject.type) : [] };
   });
+}
+
+/** Where a timeline opens: today far enough back to show who is in now, and otherwise at the first reservation. */
+export function openingMinute(tracks: Track[], now: number | undefined): number {
+  const blocks = tracks.flatMap((track) => track.blocks);
+  if (now === undefined) {
+    const starts = blocks.map(({ from }) => from).filter((from) => from > 0);
+    return starts.length > 0 ? Math.min(...starts) : noon;
+  }
+  const starts = blocks.filter(({ until }) => until > now).map(({ from }) => from);
+  return Math.max(Math.min(now - lookBack.least, ...starts), now - lookBack.most, 0);
 }
