@@ -16,9 +16,10 @@ export const authErrors = {
   email_in_use: { status: 409, message: 'This email already has an account at another business.' },
 };
 
+export const typedPassword = z.string().min(1).max(200);
 export const newPassword = z.string().min(8).max(200);
 
-export const loginInput = z.object({ email, password: z.string().min(1).max(200) });
+export const loginInput = z.object({ email, password: typedPassword });
 export type LoginInput = z.infer<typeof loginInput>;
 
 export const acceptInvitationInput = z.object({

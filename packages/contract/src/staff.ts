@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { roles } from './permissions';
 import { id } from './values';
 
+export const staffStatuses = ['active', 'invited', 'revoked'] as const;
+export type StaffStatus = (typeof staffStatuses)[number];
+
 export const staffMemberSchema = z.object({
   id,
   businessId: id,
@@ -9,6 +12,6 @@ export const staffMemberSchema = z.object({
   displayName: z.string(),
   role: z.enum(roles),
   branchIds: z.array(id),
-  status: z.enum(['invited', 'active', 'revoked']),
+  status: z.enum(staffStatuses),
 });
 export type StaffMember = z.infer<typeof staffMemberSchema>;

@@ -1,4 +1,12 @@
+import { activityEntrySchema, pageOf, pageQuery } from '@mohur/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { listActivity } from '../services/activity/read';
 
-export const activityRoutes: (api: Api, context: Context) => void = () => undefined;
+export function activityRoutes(api: Api, context: Context) {
+  api.get('/activity', {
+    config: { permission: 'activity.view' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(activityEntrySchema) } },
+    handler: ({ member, query }) => listActivity(context, member, query),
+  });
+}

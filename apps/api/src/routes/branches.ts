@@ -1,4 +1,46 @@
+import {
+  branchSchema,
+  createBranchInput,
+  idParams,
+  pageOf,
+  pageQuery,
+  timeZonesSchema,
+  updateBranchInput,
+} from '@mohur/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { listBranches, readBranch } from '../services/branches/read';
+import { createBranch, updateBranch } from '../services/branches/save';
+import { listTimeZones } from '../services/branches/time-zones';
 
-export const branchRoutes: (api: Api, context: Context) => void = () => undefined;
+export function branchRoutes(api: Api, context: Context) {
+  api.get('/branches', {
+    config: { permission: 'branches.view' },
+    schema: { querystring: pageQuery, response: { 200: pageOf(branchSchema) } },
+    handler: ({ member, query }) => listBranches(context, member, query),
+  });
+
+  api.post('/branches', {
+    config: { permission: 'branches.manage' },
+    schema: { body: createBranchInput, response: { 200: branchSchema } },
+    handler: ({ member, body }) => createBranch(context, member, body),
+  });
+
+  api.get('/branches/:id', {
+    config: { permission: 'branches.view' },
+    schema: { params: idParams, response: { 200: branchSchema } },
+    handler: ({ member, params }) => readBranch(context, member, params.id),
+  });
+
+  api.patch('/branches/:id', {
+    config: { permission: 'branches.manage' },
+    schema: { params: idParams, body: updateBranchInput, response: { 200: branchSchema } },
+    handler: ({ member, params, body }) => updateBranch(context, member, params.id, body),
+  });
+
+  api.get('/time-zones', {
+    config: { permission: 'branches.manage' },
+    schema: { response: { 200: timeZonesSchema } },
+    handler: () => listTimeZones(context),
+  });
+}

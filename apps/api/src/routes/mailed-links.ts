@@ -2,6 +2,7 @@ import { mailedCodeParams } from '@mohur/contract';
 import type { FastifyReply } from 'fastify';
 import type { Api } from '../http/api';
 import { invitationPage } from '../mail/invitation';
+import { passwordResetPage } from '../mail/password-reset';
 
 const sendPage = (reply: FastifyReply, page: string) =>
   reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
@@ -11,5 +12,11 @@ export function mailedLinkRoutes(api: Api) {
     config: { permission: 'public' },
     schema: { params: mailedCodeParams },
     handler: ({ params }, reply) => sendPage(reply, invitationPage(params.code)),
+  });
+
+  api.get('/reset-password/:code', {
+    config: { permission: 'public' },
+    schema: { params: mailedCodeParams },
+    handler: ({ params }, reply) => sendPage(reply, passwordResetPage(params.code)),
   });
 }

@@ -24,6 +24,8 @@ export interface AccountTables {
     currency: string;
     defaultLanguage: ContentLanguage;
     languages: ContentLanguage[];
+    profileSaved: Generated<boolean>;
+    setupDismissed: Generated<boolean>;
     active: Generated<boolean>;
     createdAt: Instant;
   };
@@ -46,6 +48,7 @@ export interface AccountTables {
     role: Role;
     status: StaffMember['status'];
     passwordHash: string | null;
+    deletedAt: Instant | null;
     createdAt: Instant;
   };
   staffBranches: { businessId: string; staffId: string; branchId: string };
@@ -70,6 +73,7 @@ export interface AccountTables {
     staffId: string;
     action: ActivityAction;
     subject: string;
+    subjectStaffId: string | null;
     changes: ActivityChange[];
     createdAt: Instant;
   };

@@ -1,4 +1,12 @@
+import { businessParams, subscriptionInput, subscriptionSchema } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { mirrorSubscription } from '../../services/subscription/mirror';
 
-export const platformSubscriptionRoutes: (api: Api, context: Context) => void = () => undefined;
+export function platformSubscriptionRoutes(api: Api, context: Context) {
+  api.put('/subscription', {
+    config: { permission: 'platform', whileInactive: true },
+    schema: { params: businessParams, body: subscriptionInput, response: { 200: subscriptionSchema } },
+    handler: ({ platform, body }) => mirrorSubscription(context, platform, body),
+  });
+}

@@ -1,12 +1,16 @@
-import type { ActivityAction, ActivityChange, Instant } from '@mohur/contract';
+import { isDeepStrictEqual } from 'node:util';
+import type { ActivityAction, ActivityChange, ActivityField, Instant } from '@mohur/contract';
 import type { Database } from '../../database/connection';
 import { toJson } from '../../database/expressions';
-import type { Member } from '../../support/access';
+import type { Actor, Member } from '../../support/access';
 
 interface Activity {
   action: ActivityAction;
-  /** The name of what was changed. Never a customer's, which could not be erased from here. */
-  subject: string;
+  /**
+   * The name of what was changed. Never a person's, which could not be erased from here:
+   * a team member is given by id.
+   */
+  subject: string | { staffId: string };
   changes?: ActivityChange[];
   at: Instant;
 }
@@ -16,13 +20,19 @@ export async function recordActivity(
   { businessId, staffId }: Member,
   { action, subject, changes = [], at }: Activity,
 ) {
+  const about = typeof subject === 'string' ? { subject } : { subject: '', subjectStaffId: subject.staffId };
   await transaction
     .insertInto('activity')
-    .values({ businessId, staffId, action, subject, changes: toJson(changes), createdAt: at })
+    .values({ ...about, businessId, staffId, action, changes: toJson(changes), createdAt: at })
     .execute();
 }
 
-export function changesBetween<Field extends string>(
+/** A save that changed nothing leaves no entry. */
+export async function recordChanges(transaction: Database, member: Member, activity: Required<Activity>) {
+  if (activity.changes.length > 0) await recordActivity(transaction, member, activity);
+}
+
+export function changesBetween<Field extends ActivityField>(
   before: Record<NoInfer<Field>, ActivityChange['from']>,
   after: Record<NoInfer<Field>, ActivityChange['to']>,
   fields: Field[],
@@ -30,4 +40,25 @@ export function changesBetween<Field extends string>(
   return fields
     .filter((field) => before[field] !== after[field])
     .map((field) => ({ field, from: before[field], to: after[field] }));
+}
+
+/** For values too long to quote, of which the log says only that they changed. */
+export function unquotedChangesBetween<Field extends ActivityField>(
+  before: Record<NoInfer<Field>, unknown>,
+  after: Record<NoInfer<Field>, unknown>,
+  fields: Field[],
+): ActivityChange[] {
+  return fields
+    .filter((field) => !isDeepStrictEqual(before[field], after[field]))
+    .map((field) => ({ field, from: null, to: null }));
+}
+
+export function branchChangesBetween(actor: Actor, before: string[], after: string[]): ActivityChange[] {
+  if (isDeepStrictEqual(new Set(before), new Set(after))) return [];
+  const namesOf = (branchIds: string[]) =>
+    actor.allBranches
+      .filter((branch) => branchIds.includes(branch.id))
+      .map((branch) => branch.name)
+      .join(', ');
+  return [{ field: 'branches', from: namesOf(before) || null, to: namesOf(after) }];
 }

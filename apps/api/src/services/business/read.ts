@@ -1,7 +1,17 @@
 import type { Business } from '@mohur/contract';
+import type { Selectable } from 'kysely';
 import type { Context } from '../../context';
+import type { Tables } from '../../database/tables';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
+
+export function presentBusiness(context: Context, business: Selectable<Tables['businesses']>): Business {
+  return {
+    ...business,
+    logoUrl: optionalImageUrl(context, business.logoImageId),
+    coverUrl: optionalImageUrl(context, business.coverImageId),
+  };
+}
 
 export async function readBusiness(context: Context, businessId: string): Promise<Business> {
   const business = await context.database
@@ -9,9 +19,5 @@ export async function readBusiness(context: Context, businessId: string): Promis
     .selectAll()
     .where('id', '=', businessId)
     .executeTakeFirstOrThrow(notFound);
-  return {
-    ...business,
-    logoUrl: optionalImageUrl(context, business.logoImageId),
-    coverUrl: optionalImageUrl(context, business.coverImageId),
-  };
+  return presentBusiness(context, business);
 }

@@ -2,7 +2,13 @@ import type { CreateProgramInput, Program, UpdateProgramInput } from '@mohur/con
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireEveryBranch, type Member } from '../../support/access';
-import { changesBetween, recordActivity } from '../activity/record';
+import {
+  branchChangesBetween,
+  changesBetween,
+  recordActivity,
+  recordChanges,
+  unquotedChangesBetween,
+} from '../activity/record';
 import { readProgram } from './read';
 import { settleCards } from './target';
 
@@ -65,14 +71,18 @@ export function updateProgram(
     const after = await readProgram(transaction, member, programId);
     if (after.stampsRequired < before.stampsRequired) await settleCards(transaction, after, now);
 
-    const changes = changesBetween(before, after, [
-      'name',
-      'stampsRequired',
-      'rewardText',
-      'rewardValidityDays',
-      'status',
-    ]);
-    await recordActivity(transaction, member, {
+    const changes = [
+      ...changesBetween(before, after, [
+        'name',
+        'stampsRequired',
+        'rewardText',
+        'rewardValidityDays',
+        'status',
+      ]),
+      ...unquotedChangesBetween(before, after, ['terms']),
+      ...branchChangesBetween(member, before.branchIds, after.branchIds),
+    ];
+    await recordChanges(transaction, member, {
       action: 'program_changed',
       subject: after.name,
       changes,

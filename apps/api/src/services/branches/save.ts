@@ -1,0 +1,78 @@
+import { mostBranches, type Branch, type BranchFields, type CreateBranchInput } from '@mohur/contract';
+import type { Context } from '../../context';
+import type { Database } from '../../database/connection';
+import { toJson } from '../../database/expressions';
+import { takeTurn } from '../../database/locks';
+import { requireBranch, type Member } from '../../support/access';
+import { Refusal } from '../../support/refusal';
+import { changesBetween, recordActivity, recordChanges, unquotedChangesBetween } from '../activity/record';
+import { presentBranch } from './read';
+import { requireTimeZone } from './time-zones';
+
+async function requireRoomForBranch(transaction: Database, businessId: string) {
+  await takeTurn(transaction, 'branches', businessId);
+  const branches = await transaction
+    .selectFrom('branches')
+    .select('id')
+    .where('businessId', '=', businessId)
+    .execute();
+  if (branches.length >= mostBranches)
+    throw new Refusal('too_many_branches', { details: { limit: mostBranches } });
+}
+
+export async function createBranch(
+  context: Context,
+  member: Member,
+  { hours = [], ...fields }: CreateBranchInput,
+): Promise<Branch> {
+  await requireTimeZone(context, fields.timezone);
+  return context.database.transaction().execute(async (transaction) => {
+    await requireRoomForBranch(transaction, member.businessId);
+    const now = context.clock();
+    const branch = await transaction
+      .insertInto('branches')
+      .values({ ...fields, hours: toJson(hours), businessId: member.businessId, createdAt: now })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    await recordActivity(transaction, member, { action: 'branch_created', subject: branch.name, at: now });
+    return presentBranch(branch, now);
+  });
+}
+
+export async function updateBranch(
+  context: Context,
+  member: Member,
+  branchId: string,
+  { hours, ...fields }: Partial<BranchFields>,
+): Promise<Branch> {
+  const { timezone } = requireBranch(member, branchId);
+  if (fields.timezone && fields.timezone !== timezone) await requireTimeZone(context, fields.timezone);
+
+  return context.database.transaction().execute(async (transaction) => {
+    const before = await transaction
+      .selectFrom('branches')
+      .selectAll()
+      .where('id', '=', branchId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow();
+    const after = await transaction
+      .updateTable('branches')
+      .set({ ...fields, hours: toJson(hours ?? before.hours) })
+      .where('id', '=', branchId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    const now = context.clock();
+    const changes = [
+      ...changesBetween(before, after, ['name', 'address', 'timezone', 'active']),
+      ...unquotedChangesBetween(before, after, ['hours', 'openingNote']),
+    ];
+    await recordChanges(transaction, member, {
+      action: 'branch_changed',
+      subject: after.name,
+      changes,
+      at: now,
+    });
+    return presentBranch(after, now);
+  });
+}
