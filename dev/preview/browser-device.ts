@@ -1,4 +1,6 @@
+import { subscriptionStatuses } from '@mohur/contract';
 import { phone, type Device } from '../../apps/mobile/src/lib/device';
+import { fakeSubscriptionSource } from '../fake-subscription';
 import { BrowserClockPicker } from './BrowserClockPicker';
 import { PasteCamera } from './PasteCamera';
 import { pickFile } from './pick-file';
@@ -17,6 +19,8 @@ function watchNetwork(_apiUrl: string, onChange: (hasNetwork: boolean) => void) 
   return () => listeners.abort();
 }
 
+const fakeSubscription = subscriptionStatuses.find((status) => status === setting('subscription'));
+
 export const browser: Device = {
   ...phone,
   apiUrl: setting('apiUrl') ?? phone.apiUrl,
@@ -32,5 +36,6 @@ export const browser: Device = {
   // A browser refuses to play sound before the page has been touched.
   playChime: async () => (navigator.userActivation.hasBeenActive ? phone.playChime() : undefined),
   sharePicture: async (name, base64Png) => download(name, `data:image/png;base64,${base64Png}`),
+  subscriptionSource: fakeSubscription ? fakeSubscriptionSource(fakeSubscription) : phone.subscriptionSource,
   openSettings: async () => window.alert('A phone opens its Settings here.'),
 };

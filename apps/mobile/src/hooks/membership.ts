@@ -29,8 +29,7 @@ function hasLostAccess(before: Membership, after: Membership) {
   );
 }
 
-/** Call after changing the business, its branches or one's own account. */
-export async function reloadMembership(signal?: AbortSignal) {
+async function reloadMembership(signal: AbortSignal) {
   const membership = await api.get<Membership>('/me', {}, signal);
   const before = useSession.getState().membership;
   await keepMembership(membership);
@@ -49,4 +48,14 @@ export function useMembershipWatch() {
     notifyOnChangeProps: [],
     meta: { background: true },
   });
+}
+
+/** Reads it now, in place of an older read still on its way. Never fails: the watch tries again by itself. */
+export const refreshMembership = () => queryClient.refetchQueries({ queryKey: ['/me'] });
+
+/** For a write that changes the business or its branches, so that the next screen already knows. */
+export async function withFreshMembership<Answer>(write: Promise<Answer>): Promise<Answer> {
+  const answer = await write;
+  await refreshMembership();
+  return answer;
 }

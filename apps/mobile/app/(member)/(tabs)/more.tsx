@@ -1,24 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { LanguageChips } from '../../../src/components/account/LanguageChips';
+import { AccountRows } from '../../../src/components/account/AccountRows';
 import { Destinations } from '../../../src/components/navigation/Destinations';
-import { Row, RowGroup, Screen, ScrollBody } from '../../../src/components/ui';
-import { signOut } from '../../../src/hooks/auth';
-import { useMembership } from '../../../src/hooks/membership';
-import { dotted } from '../../../src/lib/format';
-import { confirm } from '../../../src/stores/confirmation';
+import { Screen, ScrollBody } from '../../../src/components/ui';
 
 export default function MoreScreen() {
   const { t } = useTranslation();
-  const { staff, role } = useMembership();
-
-  async function askAndSignOut() {
-    const question = {
-      title: t('auth.signOutTitle'),
-      message: t('auth.signOutMessage'),
-      action: t('auth.signOutAction'),
-    };
-    if (await confirm({ ...question, destructive: true })) await signOut();
-  }
 
   return (
     <Screen isTab title={t('navigation.more')}>
@@ -51,17 +37,34 @@ export default function MoreScreen() {
           title={t('navigation.business')}
           rows={[
             { label: t('menu.title'), icon: 'restaurant-outline', href: '/menu', permission: 'menu.view' },
+            {
+              label: t('business.title'),
+              icon: 'storefront-outline',
+              href: '/business',
+              permission: 'business.manage',
+            },
+            {
+              label: t('common.branches'),
+              icon: 'location-outline',
+              href: '/branches',
+              permission: 'branches.manage',
+            },
+            { label: t('team.title'), icon: 'people-outline', href: '/team', permission: 'team.manage' },
+            {
+              label: t('activity.title'),
+              icon: 'time-outline',
+              href: '/activity',
+              permission: 'activity.view',
+            },
+            {
+              label: t('subscription.title'),
+              icon: 'wallet-outline',
+              href: '/subscription',
+              permission: 'subscription.view',
+            },
           ]}
         />
-        <RowGroup title={t('navigation.account')}>
-          <Row
-            icon="person-outline"
-            label={staff.displayName}
-            detail={dotted(t(`common.roles.${role}`), staff.email)}
-          />
-          <Row icon="log-out-outline" tone="danger" label={t('auth.signOut')} onPress={askAndSignOut} />
-        </RowGroup>
-        <LanguageChips />
+        <AccountRows />
       </ScrollBody>
     </Screen>
   );

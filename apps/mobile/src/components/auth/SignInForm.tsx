@@ -43,6 +43,14 @@ export function SignInForm() {
           label={t('auth.haveInvitation')}
           onPress={() => router.push('/invitation')}
         />
+        <Button
+          compact
+          variant="quiet"
+          label={t('account.forgot')}
+          onPress={() =>
+            router.push({ pathname: '/forgot-password', params: { email: form.getValues('email') } })
+          }
+        />
       </Column>
     </Welcome>
   );

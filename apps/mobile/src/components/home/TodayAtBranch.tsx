@@ -1,18 +1,22 @@
 import type { BranchSummary } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useSetup } from '../../hooks/business';
 import { useToday } from '../../hooks/home';
 import { formatLongDate, formatNumber } from '../../lib/format';
 import { Caption, Figure, FigureGrid, QueryView, ScrollBody, Section } from '../ui';
+import { GettingStarted } from './GettingStarted';
 import { ScanShortcut } from './ScanShortcut';
 import { Shortcuts } from './Shortcuts';
 
 export function TodayAtBranch({ branch }: { branch: BranchSummary }) {
   const { t } = useTranslation();
   const query = useToday(branch.id);
+  const { unfinished } = useSetup();
 
   return (
     <ScrollBody onRefresh={query.refetch}>
+      {unfinished && <GettingStarted {...unfinished} />}
       <QueryView query={query}>
         {(today) => (
           <Section title={t('common.today')} action={<Caption>{formatLongDate(today.date)}</Caption>}>

@@ -17,10 +17,13 @@ export function Thumbnail({ url, icon, size = 56 }: { url: string | null; icon: 
 export function Cover({
   url,
   minHeight = 150,
+  isBare,
   children,
 }: {
   url: string | null;
   minHeight?: number;
+  /** With no text on it, the gradient is lighter. */
+  isBare?: boolean;
   children?: ReactNode;
 }) {
   return (
@@ -35,8 +38,8 @@ export function Cover({
         />
       ) : null}
       <LinearGradient
-        colors={[colors.clear, colors.scrim, colors.navy]}
-        locations={[0.1, 0.65, 1]}
+        colors={isBare ? [colors.clear, colors.scrim] : [colors.clear, colors.scrim, colors.navy]}
+        locations={isBare ? [0.5, 1] : [0.1, 0.65, 1]}
         style={StyleSheet.absoluteFill}
       />
       {children}

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Linking } from 'react-native';
+import { apiSubscriptionSource } from '../subscription-source';
 import { QrCamera, askForCamera } from './camera';
 import { playChime } from './chime';
 import { watchNetwork } from './network';
@@ -19,6 +20,7 @@ export const phone = {
   pickPhoto,
   sharePicture,
   playChime,
+  subscriptionSource: apiSubscriptionSource,
   call: async (phoneNumber: string) => void (await Linking.openURL(`tel:${phoneNumber}`)),
   openSettings: () => Linking.openSettings(),
 };

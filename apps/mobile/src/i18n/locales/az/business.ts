@@ -1,1 +1,30 @@
-export const business = { title: 'business' };
+import type * as en from '../en/business';
+
+export const business: typeof en.business = {
+  title: 'Biznes profili',
+  edit: 'Profilə düzəliş et',
+  name: 'Biznesin adı',
+  logo: 'Loqo',
+  cover: 'Örtük şəkli',
+  pictureHint: 'JPEG və ya PNG, ən çoxu 5 MB.',
+  categories: 'Kateqoriyalar',
+  phone: 'Telefon',
+  website: 'Sayt',
+  languages: 'Yazdığınız dillər',
+  mainLanguage: 'Əsas dil',
+  mainLanguageHint: 'Müştərinin dilində mətn olmayanda bu dildəki göstərilir.',
+  openingNotes: 'İş rejimi qeydləri',
+  addNote: 'Müştərilər üçün qeyd yazın',
+  categoryNames: {
+    cafe: 'Kafe',
+    restaurant: 'Restoran',
+    bakery: 'Çörək və şirniyyat',
+    teahouse: 'Çayxana',
+    bar: 'Bar',
+    hotel: 'Otel',
+    shop: 'Mağaza',
+    beauty: 'Gözəllik',
+    fitness: 'Fitnes',
+    services: 'Digər xidmətlər',
+  },
+};

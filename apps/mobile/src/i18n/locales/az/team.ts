@@ -1,1 +1,41 @@
-export const team = { title: 'team' };
+import type * as en from '../en/team';
+
+export const team: typeof en.team = {
+  title: 'Komanda',
+  you: 'Siz',
+  allBranches: 'Bütün filiallar',
+  role: 'Rol',
+  roleHints: {
+    staff: 'Möhürlər, hədiyyələr, sifarişlər və rezervlər',
+    manager: 'Həmçinin menyu, proqramlar, kampaniyalar və analitika',
+    owner: 'Bütün filiallarda hər şey',
+  },
+  statuses: {
+    active: 'Aktiv',
+    invited: 'Dəvət olunub',
+    expired: 'Dəvətin vaxtı bitib',
+    revoked: 'Girişi bağlanıb',
+  },
+  emptyTitle: 'Burada heç kim yoxdur',
+  noneInvited: 'Dəvət etdiyiniz şəxslər qoşulana qədər burada görünür.',
+  noneRevoked: 'Girişini bağladığınız şəxslər burada görünür. Onları yenidən dəvət etmək olar.',
+  invite: 'Komandaya dəvət et',
+  emailHint: 'Ona yeddi gün ərzində bir dəfə işləyən keçid göndərilir.',
+  send: 'Dəvəti göndər',
+  sent: 'Dəvət göndərildi: {{email}}',
+  resend: 'Dəvəti yenidən göndər',
+  pendingNotice: 'Hələ qoşulmayıb. Yenidən göndərsəniz, köhnə keçid işləməyəcək.',
+  expiredNotice: 'Dəvətin vaxtı bitib. Yenisini göndərin.',
+  revoke: 'Girişi bağla',
+  revokeTitle: '{{name}} üçün giriş bağlansın?',
+  revokeMessage: 'O, dərhal hesabdan çıxarılacaq. Tarixçəsi qalır və onu yenidən dəvət edə bilərsiniz.',
+  revokeInvitedMessage: 'Dəvət artıq işləməyəcək. Onu yenidən dəvət edə bilərsiniz.',
+  revokeAction: 'Bəli, bağla',
+  revoked: 'Giriş bağlandı',
+  revokedNotice: 'Bu şəxs daxil ola bilmir. Geri qaytarmaq üçün onu yenidən dəvət edin.',
+  inviteAgain: 'Yenidən dəvət et',
+  stepDownTitle: 'Sahibkar rolundan çıxırsınız?',
+  stepDownMessage:
+    'Komandanı, filialları və profili daha idarə edə bilməyəcəksiniz. Bunu yalnız başqa sahibkar geri qaytara bilər.',
+  stepDown: 'Rolumu dəyiş',
+};

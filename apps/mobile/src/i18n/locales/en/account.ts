@@ -1,1 +1,24 @@
-export const account = { title: 'account' };
+export const account = {
+  summary: 'Name, language and password',
+  rename: 'Change name',
+  nameHint: 'Your team sees it beside the stamps you give.',
+  language: 'App language',
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  endsOtherSignIns: 'You stay signed in here, and are signed out on every other phone.',
+  delete: 'Delete my account',
+  deleteExplanation:
+    'Your name, email and password are erased. The stamps and orders you handled stay with the business, without your name.',
+  deleteTitle: 'Delete your account?',
+  deleteMessage: "This can't be undone. To come back you will need a new invitation.",
+  deleteAction: 'Yes, delete it',
+  deleted: 'Your account has been deleted',
+  forgot: 'Forgot your password?',
+  forgotMessage: "We'll email you a code for choosing a new one.",
+  sendCode: 'Send the code',
+  haveCode: 'I have a code',
+  codeSent: 'If {{email}} has an account, a code is on its way. It works for an hour.',
+  resetTitle: 'Choose a new password',
+  resetCode: 'Code from the email',
+  saveAndSignIn: 'Save and sign in',
+};

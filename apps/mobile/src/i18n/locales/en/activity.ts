@@ -1,1 +1,55 @@
-export const activity = { title: 'activity' };
+import type { ActivityAction, ActivityField } from '@mohur/contract';
+
+const actions: Record<ActivityAction, string> = {
+  program_created: 'Programme created: {{subject}}',
+  program_changed: 'Programme changed: {{subject}}',
+  price_changed: 'Price changed: {{subject}}',
+  stamp_undone: 'Stamp undone: {{subject}}',
+  redemption_undone: 'Redemption undone: {{subject}}',
+  branch_created: 'Branch added: {{subject}}',
+  branch_changed: 'Branch changed: {{subject}}',
+  business_changed: 'Business profile changed',
+  member_invited: 'Invited: {{subject}}',
+  member_changed: 'Access changed: {{subject}}',
+  member_revoked: 'Access revoked: {{subject}}',
+  account_deleted: 'A team member deleted their account',
+};
+
+const fields: Record<ActivityField, string> = {
+  name: 'Name',
+  status: 'Status',
+  branches: 'Branches',
+  stampsRequired: 'Stamps needed',
+  rewardText: 'Reward',
+  rewardValidityDays: 'Reward lasts',
+  terms: 'Terms',
+  price: 'Price',
+  address: 'Address',
+  timezone: 'Time zone',
+  hours: 'Opening hours',
+  openingNote: 'Opening note',
+  active: 'Status',
+  role: 'Role',
+  phone: 'Phone',
+  email: 'Email',
+  website: 'Website',
+  logoUrl: 'Logo',
+  coverUrl: 'Cover',
+  categories: 'Categories',
+  languages: 'Languages',
+  defaultLanguage: 'Main language',
+};
+
+export const activity = {
+  title: 'Activity log',
+  emptyTitle: 'Nothing has changed yet',
+  emptyMessage: 'Changes to programmes, prices, roles and branches show here, with who made them.',
+  formerMember: 'Former team member',
+  changed: '{{field}}: {{from}} → {{to}}',
+  set: '{{field}}: {{to}}',
+  updated: '{{field}} updated',
+  nothing: 'none',
+  noExpiry: 'no expiry',
+  actions,
+  fields,
+};
