@@ -1,6 +1,7 @@
 import type { Instant } from '@mohur/contract';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { FeedbackModel } from './analyser/analyser';
 import type { Database } from './database/connection';
 import type { Mailer } from './mail/mailer';
 import type { AccessTokens } from './services/auth/access-tokens';
@@ -13,6 +14,8 @@ export interface Context {
   logger: Logger;
   mailer: Mailer;
   accessTokens: AccessTokens;
+  /** Without one, the built-in analyser reads the feedback. */
+  feedbackModel?: FeedbackModel;
   platformApiKey: string;
   publicUrl: string;
 }

@@ -1,4 +1,5 @@
 import { pino } from 'pino';
+import { createHostedModel } from './analyser/hosted-model';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { connectDatabase } from './database/connection';
@@ -13,12 +14,19 @@ import { systemClock } from './support/time';
 const settings = readSettings(serverSettings);
 const logger = pino({ serializers: logSerializers });
 
+function connectFeedbackModel() {
+  const { FEEDBACK_MODEL_URL: url, FEEDBACK_MODEL_NAME: name, FEEDBACK_MODEL_KEY: key } = settings;
+  if (!url || !name) return undefined;
+  return createHostedModel({ url, name, key, mostComments: settings.FEEDBACK_MODEL_COMMENTS });
+}
+
 const context: Context = {
   ...connectDatabase(settings.DATABASE_URL, logger),
   clock: systemClock,
   logger,
   mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   accessTokens: createAccessTokens(settings.JWT_SECRET),
+  feedbackModel: connectFeedbackModel(),
   platformApiKey: settings.PLATFORM_API_KEY,
   publicUrl: settings.PUBLIC_URL,
 };

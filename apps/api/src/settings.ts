@@ -4,21 +4,37 @@ const missing = { error: 'is not set' };
 const secret = z.string(missing).min(32, 'must be at least 32 characters');
 const address = (protocol: RegExp, example: string) =>
   z.string(missing).regex(protocol, `must be an address such as ${example}`);
+const webAddress = (example: string) =>
+  address(/^https?:\/\/./, example).transform((url) => url.replace(/\/$/, ''));
 
 export const databaseSettings = z.object({
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user@host/mohur'),
 });
 
-export const serverSettings = databaseSettings.extend({
-  HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').default(4000),
-  PUBLIC_URL: address(/^https?:\/\/./, 'https://host').transform((url) => url.replace(/\/$/, '')),
-  JWT_SECRET: secret,
-  PLATFORM_API_KEY: z.string(missing).min(16, 'must be at least 16 characters'),
-  SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@host'),
-  MAIL_FROM: z.string(missing).includes('@', 'must hold an email address'),
-  TRUSTED_PROXIES: z.string().default('loopback'),
-});
+export const serverSettings = databaseSettings
+  .extend({
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number('must be a port number').default(4000),
+    PUBLIC_URL: webAddress('https://host'),
+    JWT_SECRET: secret,
+    PLATFORM_API_KEY: z.string(missing).min(16, 'must be at least 16 characters'),
+    SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@host'),
+    MAIL_FROM: z.string(missing).includes('@', 'must hold an email address'),
+    TRUSTED_PROXIES: z.string().default('loopback'),
+    FEEDBACK_MODEL_URL: webAddress('http://host:11434/v1').optional(),
+    FEEDBACK_MODEL_NAME: z.string().optional(),
+    FEEDBACK_MODEL_KEY: z.string().optional(),
+    FEEDBACK_MODEL_COMMENTS: z.coerce
+      .number('must be a whole number from 1 to 10000')
+      .int()
+      .min(1)
+      .max(10_000)
+      .default(40),
+  })
+  .refine((settings) => !settings.FEEDBACK_MODEL_URL || settings.FEEDBACK_MODEL_NAME, {
+    path: ['FEEDBACK_MODEL_NAME'],
+    error: 'must name the model at FEEDBACK_MODEL_URL',
+  });
 
 /** Reads the environment, or ends the process with one line for each setting at fault. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>): Settings {

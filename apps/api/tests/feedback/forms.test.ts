@@ -1,6 +1,4 @@
 import { expect, it } from 'vitest';
-import { readPlatformActor } from '../../src/services/auth/actors';
-import { listActiveForms } from '../../src/services/forms/read';
 import {
   addResponses,
   changeForm,
@@ -10,7 +8,6 @@ import {
   formInput,
   ratingQuestion,
   respond,
-  server,
   teaOption,
   times,
   voteQuestion,
@@ -155,9 +152,6 @@ it('offers customers the active forms, without their names', async () => {
   const cafe = await createCafe();
   const { name, createdAt, ...offered } = await createForm(cafe);
   await createForm(cafe, { active: false });
-  const { database } = server.context;
 
-  const forms = await listActiveForms(database, await readPlatformActor(database, cafe.business.id));
-
-  expect(forms).toEqual([offered]);
+  expect((await cafe.platform.get('/forms')).body.items).toEqual([offered]);
 });

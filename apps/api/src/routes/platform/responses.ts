@@ -1,9 +1,26 @@
-import { businessParams, feedbackResponseSchema, optionalKeyHeaders, responseInput } from '@mohur/contract';
+import {
+  activeFormSchema,
+  businessParams,
+  feedbackResponseSchema,
+  optionalKeyHeaders,
+  pageOf,
+  responseInput,
+} from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { listActiveForms } from '../../services/forms/read';
 import { submitResponse } from '../../services/responses/submit';
 
 export function platformResponseRoutes(api: Api, context: Context) {
+  api.get('/forms', {
+    config: { permission: 'platform' },
+    schema: { params: businessParams, response: { 200: pageOf(activeFormSchema) } },
+    handler: async ({ platform }) => ({
+      items: await listActiveForms(context.database, platform),
+      nextCursor: null,
+    }),
+  });
+
   api.post('/responses', {
     config: { permission: 'platform' },
     schema: {
