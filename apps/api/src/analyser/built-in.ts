@@ -5,6 +5,7 @@ import { readSentences, type Clause, type Passage } from './clauses';
 import { lexicons } from './lexicon';
 
 const charactersPerBatch = 4000;
+const mostWordsInListItem = 3;
 
 function sentimentOfRating(rating: number | null): Sentiment {
   if (rating === null) return 'neutral';
@@ -18,7 +19,7 @@ function joinByTheme(passage: Passage, themesSoFar: ThemeKey[]): Clause[] {
   for (const clause of passage) {
     const last = joined.at(-1);
     if (last && (clause.themes.length === 0 || last.themes.length === 0)) {
-      last.themes = [...last.themes, ...clause.themes];
+      last.themes = [...new Set([...last.themes, ...clause.themes])];
       last.score += clause.score;
     } else {
       joined.push({ ...clause });
@@ -27,10 +28,11 @@ function joinByTheme(passage: Passage, themesSoFar: ThemeKey[]): Clause[] {
   return joined.map((clause) => (clause.themes.length > 0 ? clause : { ...clause, themes: themesSoFar }));
 }
 
-/** A clause without a verdict shares its neighbour's: "the food and the service were great". */
+/** The items of a list share its verdict: "the food and the service were great". */
 function shareVerdicts(clauses: Clause[]): Clause[] {
   const hasVerdict = (clause: Clause) => clause.score !== 0;
   return clauses.map((clause, position) => {
+    if (clause.wordCount > mostWordsInListItem) return clause;
     const source = clauses.slice(position).find(hasVerdict) ?? clauses.findLast(hasVerdict);
     return { ...clause, score: source?.score ?? 0 };
   });

@@ -6,6 +6,7 @@ export interface Clause {
   themes: ThemeKey[];
   /** Above zero for praise and below it for a complaint. */
   score: number;
+  wordCount: number;
 }
 
 /** The clauses between two contrasts such as "but". They tend to agree with each other. */
@@ -36,8 +37,8 @@ function scoreOf(words: string[], lexicon: Lexicon): number {
     return isNegated ? negated(phrase.meaning) : phrase.meaning;
   });
 
-  // A negation alone tells of something that was missing: "no Wi-Fi", "they never brought it".
-  if (weights.length === 0) return negations.length > 0 ? -1 : 0;
+  // A negation alone tells of something that was missing: "no Wi-Fi". A bare "No" only answers the question.
+  if (weights.length === 0) return negations.length > 0 && words.length > 1 ? -1 : 0;
   return weights.reduce((sum, weight) => sum + weight);
 }
 
@@ -56,8 +57,9 @@ const wordOrComma = /[\p{L}\p{N}]+|[\p{Sc},]/gu;
 /** Each sentence of the text, as its passages. */
 export function readSentences(text: string, lexicon: Lexicon): Passage[][] {
   const readClause = (words: string[]): Clause => ({
-    themes: lexicon.findThemes(words).map((match) => match.meaning),
+    themes: [...new Set(lexicon.findThemes(words).map((match) => match.meaning))],
     score: scoreOf(words, lexicon),
+    wordCount: words.length,
   });
 
   return plainSpelling(text)

@@ -48,10 +48,11 @@ it('says what guests like, what to fix first and how the rating moved', async ()
   clock.advance({ days: 31 });
   await addResponses(cafe, form, fiveResponses);
 
-  expect((await analyse()).body.summary).toBe(
-    'What guests like most: drinks (3 comments). Fix first: waiting time (2 comments). ' +
-      'The average rating fell to 4.0 from 4.5 in the period before.',
-  );
+  expect((await analyse()).body.summary.split('\n')).toEqual([
+    'What guests like most: drinks (3 comments).',
+    'Fix first: waiting time (2 comments).',
+    'The average rating fell to 4.0 from 4.5 in the period before.',
+  ]);
 });
 
 it('says so when nobody wrote a comment', async () => {

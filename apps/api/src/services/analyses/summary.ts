@@ -20,12 +20,12 @@ function nameThemes(themes: StoredTheme[], sentiment: Sentiment, wording: Wordin
 function describeThemes(themes: StoredTheme[], wording: Wording) {
   const liked = nameThemes(themes, 'pos', wording).slice(0, 2);
   const [first, next] = nameThemes(themes, 'neg', wording);
+  const fixFirst = first ? wording.fixFirst(first) : wording.nothingToFix;
   return [
     liked.length > 0
       ? wording.liked(new Intl.ListFormat(wording.language).format(liked))
       : wording.nothingLiked,
-    first ? wording.fixFirst(first) : wording.nothingToFix,
-    next && wording.fixNext(next),
+    next ? `${fixFirst} ${wording.fixNext(next)}` : fixFirst,
   ];
 }
 
@@ -42,9 +42,10 @@ function describeRating({ averageRating, previousAverageRating }: Figures, wordi
     : wording.ratingFell(now, before);
 }
 
+/** One line each for what guests like, what to fix and the rating. */
 export function countedSummary(figures: Figures, themes: StoredTheme[], wording: Wording): string {
   const opinions = figures.commentCount > 0 ? describeThemes(themes, wording) : [wording.noComments];
-  return [...opinions, describeRating(figures, wording)].filter(Boolean).join(' ');
+  return [...opinions, describeRating(figures, wording)].filter(Boolean).join('\n');
 }
 
 /** All that a model is told when it writes the summary. No guest's words are in it. */
