@@ -9,3 +9,7 @@ export async function readStored<Value>(key: string, schema: z.ZodType<Value>): 
     return null;
   }
 }
+
+export const writeStored = (key: string, value: unknown) => AsyncStorage.setItem(key, JSON.stringify(value));
+
+export const removeStored = (key: string) => AsyncStorage.removeItem(key);

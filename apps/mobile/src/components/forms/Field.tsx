@@ -17,7 +17,7 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 /** The problem of a field such as multilingual text sits one level down, under the part at fault. */
-function firstProblem(error: unknown): string | undefined {
+export function firstProblem(error: unknown): string | undefined {
   if (!(error instanceof Object)) return undefined;
   if ('message' in error && typeof error.message === 'string') return error.message;
   return Object.values(error).map(firstProblem).find(Boolean);

@@ -21,13 +21,12 @@ interface Props<Values extends FieldValues, Output, Result> extends ScreenProps 
   onSaved?: (result: Result) => void;
 }
 
-export function FormScreen<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
+/** A form's screen and Save button, around a body that scrolls by itself. */
+export function FormFrame<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
   const { form, save, submitLabel, shouldSave, onSaved, footer, children, ...frame } = props;
   const { t } = useTranslation();
   const isUploadingPhoto = useIsMutating({ mutationKey: imageUploadKey }) > 0;
-  // Reading dirtyFields is also what lets react-hook-form keep them when fresher values arrive.
-  const { isDirty, dirtyFields, isSubmitting } = useFormState({ control: form.control });
-  useAskBeforeLeaving(isDirty && Object.keys(dirtyFields).length > 0 && !save.isSuccess);
+  const { isSubmitting } = useFormState({ control: form.control });
 
   const finish = useEffectEvent(() => {
     if (onSaved) return onSaved(save.data as Result);
@@ -68,7 +67,19 @@ export function FormScreen<Values extends FieldValues, Output, Result>(props: Pr
         </>
       }
     >
-      <ScrollBody>{children}</ScrollBody>
+      {children}
     </Screen>
+  );
+}
+
+export function FormScreen<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
+  // Reading dirtyFields is also what lets react-hook-form keep them when fresher values arrive.
+  const { isDirty, dirtyFields } = useFormState({ control: props.form.control });
+  useAskBeforeLeaving(isDirty && Object.keys(dirtyFields).length > 0 && !props.save.isSuccess);
+
+  return (
+    <FormFrame {...props}>
+      <ScrollBody>{props.children}</ScrollBody>
+    </FormFrame>
   );
 }

@@ -1,0 +1,60 @@
+import type { FeedbackForm } from '@mohur/contract';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAnalyse, useFormTitle, type InboxFilters } from '../../hooks/feedback';
+import { haptics } from '../../lib/announcements';
+import { Button, IconButton, Inline, Row, RowGroup, Sheet } from '../ui';
+
+/** Analyses the period and branch that the inbox shows. It asks for the form only when that isn't clear. */
+export function AnalyseControls({ forms, filters }: { forms: FeedbackForm[]; filters: InboxFilters }) {
+  const { t } = useTranslation();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const analyse = useAnalyse();
+  const titleOf = useFormTitle();
+  const formInView = filters.formId ?? (forms.length === 1 ? forms[0]?.id : undefined);
+
+  function start(formId: string) {
+    setIsChoosing(false);
+    analyse.mutate(
+      { formId, periodDays: filters.days, branchId: filters.branchId },
+      {
+        onSuccess({ id }) {
+          haptics.success();
+          router.push(`/feedback/analyses/${id}`);
+        },
+      },
+    );
+  }
+
+  return (
+    <>
+      <Inline gap="small">
+        <Button
+          fill
+          icon="sparkles-outline"
+          label={t(analyse.isPending ? 'analyses.running' : 'analyses.run')}
+          busy={analyse.isPending}
+          onPress={() => (formInView ? start(formInView) : setIsChoosing(true))}
+        />
+        <IconButton
+          icon="time-outline"
+          label={t('analyses.past')}
+          onPress={() => router.push('/feedback/analyses')}
+        />
+      </Inline>
+      <Sheet title={t('analyses.chooseForm')} isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
+        <RowGroup>
+          {forms.map((form) => (
+            <Row
+              key={form.id}
+              icon="document-text-outline"
+              label={titleOf(form)}
+              onPress={() => start(form.id)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

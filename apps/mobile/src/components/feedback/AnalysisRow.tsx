@@ -1,0 +1,21 @@
+import type { FeedbackAnalysis } from '@mohur/contract';
+import { router } from 'expo-router';
+import { formatDateTime, onPhoneClock } from '../../lib/format';
+import { Caption, Column, Icon, Inline, Panel, Text } from '../ui';
+import { AnalysisScope } from './AnalysisScope';
+
+export function AnalysisRow({ analysis, formTitle }: { analysis: FeedbackAnalysis; formTitle?: string }) {
+  return (
+    <Panel onPress={() => router.push(`/feedback/analyses/${analysis.id}`)}>
+      <Inline>
+        <Column gap="none" fill>
+          <Text variant="strong">{formTitle}</Text>
+          <Caption>{formatDateTime(onPhoneClock(analysis.createdAt))}</Caption>
+        </Column>
+        <Icon name="chevron-forward" size={18} color="outline" />
+      </Inline>
+      <Text numberOfLines={2}>{analysis.summary}</Text>
+      <AnalysisScope analysis={analysis} />
+    </Panel>
+  );
+}
