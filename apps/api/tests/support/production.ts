@@ -6,7 +6,6 @@ import { onTestFinished, vi } from 'vitest';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from '../../../../dev/databases';
 import { startMailSink } from '../../../../dev/mail-sink';
 import { scratchDatabaseName } from '../../../../dev/testing/test-server';
-import { scripts } from '../../../../package.json';
 
 const cwd = new URL('../../../..', import.meta.url);
 
@@ -15,10 +14,9 @@ export const eventually = (check) => vi.waitUntil(check, { timeout: 30_000 });
 export const runScript = (name, options = [], env = process.env) =>
   promisify(execFile)('npm', ['run', name, '--', ...options], { cwd, env });
 
-/** Runs the command behind `npm start` itself, as a service manager would, so that signals reach it. */
+/** Runs the built server without npm, as a service manager would, so that signals reach it. */
 function startServer(env) {
-  const [program, ...options] = scripts.start.split(' ');
-  const child = spawn(program, options, { cwd, env });
+  const child = spawn('node', ['apps/api/dist/main.js'], { cwd, env });
   const server = {
     output: '',
     exitCode: once(child, 'close').then(([code]) => code),
