@@ -3,6 +3,7 @@ import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
+import { releaseConnectionsWhenDraining } from './http/draining';
 import { answerErrors } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeApi } from './http/openapi';
@@ -23,6 +24,7 @@ export function buildApp(context: Context, trustedProxies = 'loopback') {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
+  releaseConnectionsWhenDraining(app);
   logRequests(app);
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
   app.register(multipart);
