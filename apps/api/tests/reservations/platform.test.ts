@@ -91,3 +91,14 @@ it('erases the answer kept from before the customer was linked', async () => {
     [],
   );
 });
+
+it("erases a reservation that was typed with the customer's number but never linked", async () => {
+  const { id } = await createReservation(cafe, { guestPhone: '050 123 45 67' });
+
+  await cafe.platform.delete(`/customers/${customer.id}`);
+
+  expect((await cafe.owner.get(`/reservations/${id}`)).body).toMatchObject({
+    guestName: '',
+    guestPhone: null,
+  });
+});

@@ -11,11 +11,11 @@ const nobody = { displayName: '', phone: null, externalId: null, pushToken: null
 export function eraseCustomer(context: Context, actor: Actor, customerId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
     await transaction
-      .updateTable('customers')
-      .set({ ...nobody, erasedAt: context.clock() })
+      .selectFrom('customers')
+      .select('id')
       .where('businessId', '=', actor.businessId)
       .where('id', '=', customerId)
-      .returning('id')
+      .forNoKeyUpdate()
       .executeTakeFirstOrThrow(notFound);
 
     // Emptied so that a lowered target doesn't issue rewards to nobody.
@@ -23,6 +23,11 @@ export function eraseCustomer(context: Context, actor: Actor, customerId: string
 
     await eraseFromOrders(transaction, customerId);
     await eraseFromReservations(transaction, customerId);
+    await transaction
+      .updateTable('customers')
+      .set({ ...nobody, erasedAt: context.clock() })
+      .where('id', '=', customerId)
+      .execute();
 
     // Answers kept for repeats quote the name and number.
     await transaction
