@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Context } from '../../apps/api/src/context';
 import { demoBusinessId, seedBusiness, seedInactiveBusiness } from './business';
+import { seedCampaigns } from './campaigns';
 import { seedFeedback } from './feedback';
 import { seedLoyalty } from './loyalty';
 import { seedMenu } from './menu';
@@ -25,6 +26,7 @@ export async function seedDemoOnce(context: Context) {
     await seedOrders(stage);
     await seedReservations(stage);
     await seedFeedback(stage);
+    await seedCampaigns(stage);
   });
   await sql`analyze`.execute(context.database);
 }

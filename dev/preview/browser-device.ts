@@ -3,6 +3,7 @@ import { phone, type Device } from '../../apps/mobile/src/lib/device';
 import { fakeSubscriptionSource } from '../fake-subscription';
 import { BrowserClockPicker } from './BrowserClockPicker';
 import { PasteCamera } from './PasteCamera';
+import { browserDocuments } from './browser-documents';
 import { pickFile } from './pick-file';
 
 /** Set from the browser's console or by a journey, such as `localStorage['preview.camera'] = 'denied'`. */
@@ -35,6 +36,7 @@ export const browser: Device = {
   pickPhoto: async () => (setting('photos') === 'denied' ? 'denied' : pickFile('image/*')),
   // A browser refuses to play sound before the page has been touched.
   playChime: async () => (navigator.userActivation.hasBeenActive ? phone.playChime() : undefined),
+  documents: browserDocuments,
   sharePicture: async (name, base64Png) => download(name, `data:image/png;base64,${base64Png}`),
   subscriptionSource: fakeSubscription ? fakeSubscriptionSource(fakeSubscription) : phone.subscriptionSource,
   openSettings: async () => window.alert('A phone opens its Settings here.'),

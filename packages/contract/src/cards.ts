@@ -54,20 +54,3 @@ export type PlatformCardInput = z.infer<typeof platformCardInput>;
 
 export const lookupInput = z.object({ code: requiredText(4000), branchId: id });
 export type LookupInput = z.infer<typeof lookupInput>;
-
-export const cardEventSchema = z.object({
-  id: z.string(),
-  kind: z.enum(['joined', 'stamp', 'reward', 'redemption']),
-  /** The stamp or reward to name when undoing. */
-  subjectId: id,
-  at: instant,
-  localAt: z.string().nullable(),
-  count: z.int().nullable(),
-  rewardText: z.string().nullable(),
-  branchName: z.string().nullable(),
-  staffName: z.string().nullable(),
-  atAnotherBranch: z.boolean(),
-  undone: z.boolean(),
-  canUndo: z.boolean(),
-});
-export type CardEvent = z.infer<typeof cardEventSchema>;

@@ -2,10 +2,13 @@ import { z } from 'zod';
 import { accountErrors } from './account';
 import { authErrors } from './auth';
 import { branchErrors } from './branches';
+import { campaignErrors } from './campaigns';
 import { cardErrors } from './cards';
 import { customerErrors } from './customers';
 import { feedbackErrors } from './feedback';
+import { groupErrors } from './groups';
 import { imageErrors } from './images';
+import { importErrors } from './imports';
 import { menuErrors } from './menu';
 import { moneyErrors } from './money';
 import { orderErrors } from './orders';
@@ -33,10 +36,13 @@ export const apiErrors = {
   ...accountErrors,
   ...authErrors,
   ...branchErrors,
+  ...campaignErrors,
   ...cardErrors,
   ...customerErrors,
   ...feedbackErrors,
+  ...groupErrors,
   ...imageErrors,
+  ...importErrors,
   ...menuErrors,
   ...moneyErrors,
   ...orderErrors,

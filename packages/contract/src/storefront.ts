@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { openingPeriod } from './branches';
 import { businessSchema } from './business';
+import { activeFormSchema } from './feedback';
 import { localizedTextSchema } from './languages';
 import { menuCategorySchema, productSchema } from './menu';
 import { onlineOrderingSchema } from './ordering';
@@ -22,5 +23,6 @@ export const storefrontSchema = z.object({
   ordering: onlineOrderingSchema,
   menu: z.object({ categories: z.array(shownCategory) }),
   programs: z.array(programSchema.omit({ businessId: true, branchIds: true, status: true, createdAt: true })),
+  forms: z.array(activeFormSchema),
 });
 export type Storefront = z.infer<typeof storefrontSchema>;

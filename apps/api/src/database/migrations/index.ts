@@ -6,6 +6,9 @@ import { menu } from './005-menu';
 import { orders } from './006-orders';
 import { reservations } from './007-reservations';
 import { feedback } from './008-feedback';
+import { campaigns } from './009-campaigns';
+import { analytics } from './010-analytics';
+import { imports } from './011-imports';
 
 /** Applied in the order of their names. One that has been released is never edited. */
 export const migrations = {
@@ -17,4 +20,7 @@ export const migrations = {
   '006-orders': orders,
   '007-reservations': reservations,
   '008-feedback': feedback,
+  '009-campaigns': campaigns,
+  '010-analytics': analytics,
+  '011-imports': imports,
 };

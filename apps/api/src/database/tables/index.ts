@@ -1,6 +1,8 @@
 import type { AccountTables } from './accounts';
+import type { CampaignTables } from './campaigns';
 import type { FeedbackTables } from './feedback';
 import type { ImageTables } from './images';
+import type { ImportTables } from './imports';
 import type { LoyaltyTables } from './loyalty';
 import type { MenuTables } from './menu';
 import type { OrderTables } from './orders';
@@ -14,4 +16,6 @@ export type Tables = AccountTables &
   MenuTables &
   OrderTables &
   ReservationTables &
-  FeedbackTables;
+  FeedbackTables &
+  CampaignTables &
+  ImportTables;

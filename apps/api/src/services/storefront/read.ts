@@ -2,6 +2,7 @@ import { standingAt, type Menu, type Storefront } from '@mohur/contract';
 import type { Context } from '../../context';
 import { requireActiveBranch, type Actor } from '../../support/access';
 import { readBusiness } from '../business/read';
+import { listActiveForms } from '../forms/read';
 import { readMenu } from '../menu/read';
 import { readOrdering } from '../ordering/settings';
 import { listPrograms } from '../programs/read';
@@ -21,7 +22,7 @@ function menuForCustomers(menu: Menu, branchId: string): Storefront['menu'] {
 
 export async function readStorefront(context: Context, actor: Actor, branchId: string): Promise<Storefront> {
   requireActiveBranch(actor, branchId);
-  const [profile, { hours, openingNote, ...branch }, ordering, menu, programs] = await Promise.all([
+  const [profile, { hours, openingNote, ...branch }, ordering, menu, programs, forms] = await Promise.all([
     readBusiness(context, actor.businessId),
     context.database
       .selectFrom('branches')
@@ -31,6 +32,7 @@ export async function readStorefront(context: Context, actor: Actor, branchId: s
     readOrdering(context.database, actor, branchId, context.clock()),
     readMenu(context, actor, branchId),
     listPrograms(context, actor, { branchId, status: 'active', limit: 100 }),
+    listActiveForms(context.database, actor),
   ]);
   return {
     profile,
@@ -40,5 +42,6 @@ export async function readStorefront(context: Context, actor: Actor, branchId: s
     ordering,
     menu: menuForCustomers(menu, branchId),
     programs: programs.items,
+    forms,
   };
 }

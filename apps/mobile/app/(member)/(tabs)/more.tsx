@@ -14,6 +14,12 @@ export default function MoreScreen() {
           rows={[
             { label: t('cards.title'), icon: 'card-outline', href: '/cards', permission: 'cards.serve' },
             { label: t('rewards.title'), icon: 'gift-outline', href: '/rewards', permission: 'cards.serve' },
+            {
+              label: t('groups.title'),
+              icon: 'people-circle-outline',
+              href: '/groups',
+              permission: 'groups.manage',
+            },
           ]}
         />
         <Destinations
@@ -26,10 +32,23 @@ export default function MoreScreen() {
               permission: 'programs.manage',
             },
             {
+              label: t('campaigns.title'),
+              icon: 'megaphone-outline',
+              href: '/campaigns',
+              permission: 'campaigns.manage',
+            },
+
+            {
               label: t('feedback.title'),
               icon: 'chatbubbles-outline',
               href: '/feedback',
               permission: 'feedback.view',
+            },
+            {
+              label: t('analytics.title'),
+              icon: 'stats-chart-outline',
+              href: '/analytics',
+              permission: 'analytics.view',
             },
           ]}
         />
@@ -50,6 +69,19 @@ export default function MoreScreen() {
               permission: 'branches.manage',
             },
             { label: t('team.title'), icon: 'people-outline', href: '/team', permission: 'team.manage' },
+            {
+              label: t('importing.title'),
+              icon: 'cloud-upload-outline',
+              href: '/imports',
+              permission: 'imports.run',
+            },
+            {
+              label: t('exporting.title'),
+              icon: 'download-outline',
+              href: '/exports',
+              permission: 'exports.run',
+            },
+
             {
               label: t('activity.title'),
               icon: 'time-outline',

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { apiSubscriptionSource } from '../subscription-source';
 import { QrCamera, askForCamera } from './camera';
 import { playChime } from './chime';
+import { documents } from './documents';
 import { watchNetwork } from './network';
 import { pickPhoto } from './photos';
 import { sharePicture } from './sharing';
@@ -19,6 +20,7 @@ export const phone = {
   WallClockPicker,
   pickPhoto,
   sharePicture,
+  documents,
   playChime,
   subscriptionSource: apiSubscriptionSource,
   call: async (phoneNumber: string) => void (await Linking.openURL(`tel:${phoneNumber}`)),

@@ -1,7 +1,10 @@
 import type { ErrorCode } from '@mohur/contract';
 import { accountErrors } from './account';
+import { campaignErrors } from './campaigns';
 import { commonErrors } from './common';
 import { feedbackErrors } from './feedback';
+import { groupErrors } from './groups';
+import { importErrors } from './imports';
 import { loyaltyErrors } from './loyalty';
 import { menuErrors } from './menu';
 import { orderErrors } from './orders';
@@ -11,7 +14,10 @@ import { teamErrors } from './team';
 export const errors: Record<ErrorCode, string> = {
   ...commonErrors,
   ...accountErrors,
+  ...campaignErrors,
   ...feedbackErrors,
+  ...groupErrors,
+  ...importErrors,
   ...loyaltyErrors,
   ...menuErrors,
   ...orderErrors,

@@ -1,0 +1,4 @@
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+
+export const analyticsRoutes: (api: Api, context: Context) => void = () => undefined;
