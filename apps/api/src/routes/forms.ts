@@ -11,11 +11,8 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { listForms, readForm } from '../services/forms/read';
 import { createForm, deleteForm, updateForm } from '../services/forms/save';
-import { analysisRoutes } from './analyses';
 
 export function formRoutes(api: Api, context: Context) {
-  analysisRoutes(api, context);
-
   api.get('/forms', {
     config: { permission: 'feedback.view' },
     schema: { querystring: pageQuery, response: { 200: pageOf(feedbackFormSchema) } },

@@ -2,6 +2,7 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { accountRoutes } from './account';
 import { activityRoutes } from './activity';
+import { analysisRoutes } from './analyses';
 import { analyticsRoutes } from './analytics';
 import { authRoutes } from './auth';
 import { branchRoutes } from './branches';
@@ -33,6 +34,7 @@ import { systemRoutes } from './system';
 export function registerRoutes(api: Api, context: Context) {
   accountRoutes(api, context);
   activityRoutes(api, context);
+  analysisRoutes(api, context);
   analyticsRoutes(api, context);
   authRoutes(api, context);
   branchRoutes(api, context);
