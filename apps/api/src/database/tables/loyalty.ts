@@ -24,6 +24,8 @@ export interface LoyaltyTables {
     pushToken: string | null;
     pushOptOut: Generated<boolean>;
     searchText: string;
+    /** Brought from another system, and so not a new customer. */
+    imported: Generated<boolean>;
     createdAt: Instant;
     erasedAt: Instant | null;
   };
