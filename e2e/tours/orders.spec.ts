@@ -1,4 +1,16 @@
-import { bodyOf, createCafe, createCategory, expect, test } from '../support';
+import {
+  advanceOrder,
+  bodyOf,
+  createAppCustomer,
+  createCafe,
+  createCafeWithMenu,
+  createCategory,
+  createOnlineOrder,
+  createOrder,
+  expect,
+  test,
+  uniquePhone,
+} from '../support';
 
 const starting = (label) => new RegExp(`^${label}`);
 
@@ -33,7 +45,7 @@ test('taking an order in the demo business', async ({ phone, snap, t }) => {
   await phone.tap(t('basket.addNamed', { name: 'Latte' }));
   await phone.tap(/^(Oat milk|Yulaf südü)/, 'checkbox');
   await snap('basket-options');
-  await phone.tap(starting(`${t('common.add')} ·`));
+  await phone.tap(t('common.add'));
   await snap('basket-menu');
   await phone.tap(/^(Pastries|Şirniyyat)/, 'tab');
   await snap('basket-sold-out');
@@ -83,6 +95,55 @@ test('a category being dragged', async ({ page, phone, snap, t }) => {
   const savedNames = async () =>
     (await bodyOf(cafe.owner.get('/menu'))).categories.map(({ name }) => name.en);
   await expect.poll(savedNames).toEqual(['Tea', 'Coffee', 'Cakes']);
+});
+
+test('an order arriving, and a first stamp for its customer', async ({ phone, snap, t }) => {
+  const cafe = await createCafeWithMenu();
+  const customer = await createAppCustomer(cafe, { phone: uniquePhone() });
+  await phone.signIn(cafe.staff.email);
+  await phone.open('/orders?status=done');
+  await phone.tap(t('orders.add'));
+  await expect(phone.text('Latte')).toBeVisible();
+
+  const order = await createOnlineOrder(cafe, { customerId: customer.id, note: 'I am outside' });
+  await expect(phone.text(t('navigation.arrivals.orders'))).toBeVisible();
+  await snap('orders-arrival');
+  await phone.tap(t('navigation.view'));
+  await expect(phone.text('#1')).toBeVisible();
+  await snap('orders-arrived');
+
+  await phone.tap(/^#1/);
+  await advanceOrder(cafe, order);
+  await phone.tap(t('orders.addStamp'));
+  await snap('orders-first-stamp');
+  await phone.tap(t('cards.create'));
+  await expect(phone.text('0/5')).toBeVisible();
+});
+
+test('an order that a colleague changes meanwhile', async ({ phone, snap, t }) => {
+  const cafe = await createCafeWithMenu();
+  const order = await createOrder(cafe);
+  await phone.signIn(cafe.staff.email);
+  await phone.open(`/orders/${order.id}/edit`);
+  await phone.tap(t('common.increase', { label: 'Latte' }));
+
+  await cafe.manager.patch(`/orders/${order.id}`, { items: [{ productId: cafe.latte.id, qty: 7 }] });
+  await expect(phone.text(t('basket.changedElsewhere'))).toBeVisible();
+  await snap('orders-changed-elsewhere');
+  await phone.tap(t('basket.startAgain'));
+  await expect(phone.text('7')).toBeVisible();
+});
+
+test('a product being deleted', async ({ phone, snap, t }) => {
+  const cafe = await createCafeWithMenu();
+  await phone.signIn(cafe.manager.email);
+  await phone.open('/menu');
+  await phone.tap(/^Latte/);
+  await phone.tap(t('common.delete'));
+  await expect(phone.text(t('menu.deleteMessage'))).toBeVisible();
+  await snap('menu-delete');
+  await phone.tap(t('menu.delete'));
+  await expect(phone.text(t('menu.emptyTitle'))).toBeVisible();
 });
 
 test('the menu and orders with nothing yet', async ({ phone, snap }) => {

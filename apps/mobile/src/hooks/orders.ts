@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { announceProblem, haptics } from '../lib/announcements';
 import { api } from '../lib/api/client';
 import { refusalOf } from '../lib/api/failures';
+import { outlastDoubleTap } from './double-tap';
 import { keepRecord, useAction, useList, usePostOnce, useRecord } from './requests';
 
 const orderPath = ({ id }: { id: string }) => `/orders/${id}`;
@@ -34,9 +35,6 @@ export function useSaveOrder(branchId: string, order?: Order) {
   });
 }
 
-// Without it, the second half of a double tap would land on the next step's or the next order's button.
-const outlastDoubleTap = () => new Promise<void>((resolve) => setTimeout(resolve, 300));
-
 /** `onMoved` runs even when the order's row has left the screen meanwhile. */
 export function useMoveOrder(order: ListedOrder, onMoved?: (moved: Order) => void) {
   const { t } = useTranslation();
@@ -49,6 +47,7 @@ export function useMoveOrder(order: ListedOrder, onMoved?: (moved: Order) => voi
 
   async function move(input: MoveOrderInput) {
     const request = api.post<Order>(`${orderPath(order)}/status`, input).catch(tellPresentStatus);
+    // After a quicker answer, a double tap's second half would land on the next step or the next order.
     const [moved] = await Promise.all([request, outlastDoubleTap()]);
     haptics.success();
     onMoved?.(moved);

@@ -2,19 +2,27 @@ import { orderTotal, type Order } from '@mohur/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBasket } from '../../hooks/basket';
+import { useIsPastDoubleTap } from '../../hooks/double-tap';
 import { useMembership } from '../../hooks/membership';
 import { useMenu } from '../../hooks/menu';
 import { useSaveOrder } from '../../hooks/orders';
 import { useSteps } from '../../hooks/steps';
 import { useMoney } from '../../hooks/wording';
 import { announceSuccess } from '../../lib/announcements';
+import { refusalOf } from '../../lib/api/failures';
 import { dotted } from '../../lib/format';
 import { goBack } from '../../lib/navigation';
 import { useIsOffline } from '../../stores/offline';
-import { Button, Notice, Screen, ScrollBody } from '../ui';
+import { Button, Notice, Screen, ScrollBody, type ButtonProps } from '../ui';
 import { BasketDetails } from './BasketDetails';
 import { BasketLines } from './BasketLines';
 import { ProductPicker } from './ProductPicker';
+
+/** It appears where Review was, so a double tap on that must not send the order. */
+function SendButton({ disabled, ...button }: ButtonProps) {
+  const isPastDoubleTap = useIsPastDoubleTap();
+  return <Button {...button} disabled={disabled || !isPastDoubleTap} />;
+}
 
 /** Takes a new order, starting from the menu, or edits one, starting from its lines. */
 export function OrderEditor({ branchId, order }: { branchId: string; order?: Order }) {
@@ -60,7 +68,7 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
   }
 
   const submit = (
-    <Button
+    <SendButton
       label={dotted(t(order ? 'common.save' : 'basket.place'), total)}
       disabled={isEmpty || isOffline}
       busy={isSaving}
@@ -74,6 +82,9 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
           <Notice tone="danger" icon="alert-circle-outline" message={t('basket.changedElsewhere')}>
             <Button compact variant="secondary" label={t('basket.startAgain')} onPress={basket.startAgain} />
           </Notice>
+        )}
+        {save.isError && !refusalOf(save.error) && (
+          <Notice tone="danger" icon="help-circle-outline" message={t('basket.unanswered')} />
         )}
         <BasketLines basket={basket} branchId={branchId} onAddMore={() => setStep('menu')} />
         <BasketDetails basket={basket} isCustomerFixed={order?.source === 'online'} />

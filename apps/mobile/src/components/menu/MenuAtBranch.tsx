@@ -44,7 +44,9 @@ export function MenuAtBranch({ branch }: { branch: BranchSummary }) {
       title={t('menu.title')}
       action={<BranchPicker />}
       toolbar={<MenuToolbar filter={filter} />}
-      footer={canManage && <MenuActions categoryId={filter.categoryId} />}
+      footer={
+        canManage && Boolean(menu.data?.categories.length) && <MenuActions categoryId={filter.categoryId} />
+      }
     >
       <MenuList
         query={menu}

@@ -1,9 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/membership';
 import { currencySymbol, formatEditableAmount } from '../../lib/format';
+import { colors, radius, sizes, space } from '../../theme';
 import { TextField, useField, type TextFieldProps } from '../forms';
-import { IconButton, Text } from '../ui';
+import { Text, Touchable } from '../ui';
 
 /** Holds a price as it is typed, for the form's schema to read with `parsePrice`. */
 export function PriceField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {
@@ -28,12 +30,25 @@ export function PriceDifferenceField<Values extends FieldValues, Output>(
   const typed: string = value ?? '';
   const isNegative = typed.startsWith('-');
   const sign = (
-    <IconButton
-      variant="quiet"
-      icon={isNegative ? 'add-circle-outline' : 'remove-circle-outline'}
-      label={t(isNegative ? 'menuOptions.makeDearer' : 'menuOptions.makeCheaper')}
+    <Touchable
+      aria-label={t(isNegative ? 'menuOptions.makeDearer' : 'menuOptions.makeCheaper')}
       onPress={() => onChange(isNegative ? typed.slice(1) : `-${typed}`)}
-    />
+      style={styles.sign}
+    >
+      <Text variant="label" centered>
+        +/−
+      </Text>
+    </Touchable>
   );
   return <PriceField trailing={sign} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  sign: {
+    justifyContent: 'center',
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    borderRadius: radius.field - space.tight,
+    backgroundColor: colors.recessed,
+  },
+});

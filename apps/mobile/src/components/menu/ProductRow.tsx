@@ -20,7 +20,7 @@ export function StandingTag({ standing }: { standing: ProductStanding }) {
   const { t } = useTranslation();
   if (standing === 'onSale') return null;
   return (
-    <Inline>
+    <Inline style={styles.standing}>
       <Tag label={t(`menu.standings.${standing}`)} tone={standing === 'soldOut' ? 'danger' : 'neutral'} />
     </Inline>
   );
@@ -44,11 +44,11 @@ export function ProductRow({ product, standing, onPress, disabled, hidesPicture,
             <Thumbnail url={product.imageUrl} icon="restaurant-outline" />
           </View>
         )}
-        <Column gap="none" fill>
+        <Column gap="none" fill style={hidesPicture && styles.inset}>
           <Text variant="strong" color={isOnSale ? 'navy' : 'secondary'} numberOfLines={2}>
             {localize(product.name)}
           </Text>
-          <Caption numberOfLines={1}>{dotted(money(product.price), options)}</Caption>
+          <Caption numberOfLines={1}>{dotted(money(product.price), !trailing && options)}</Caption>
           <StandingTag standing={standing} />
         </Column>
       </Touchable>
@@ -62,5 +62,7 @@ const styles = StyleSheet.create({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.gap, minHeight: 56 },
   // Undoes the fade of a disabled control, so that the reason can still be read.
   readable: { opacity: 1 },
+  inset: { paddingLeft: space.small },
+  standing: { marginTop: space.tight },
   greyed: { opacity: 0.35 },
 });

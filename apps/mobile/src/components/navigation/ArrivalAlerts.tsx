@@ -9,6 +9,8 @@ import { useDevice } from '../../lib/device';
 import { openTab } from '../../lib/navigation';
 import { showToast } from '../../stores/toast';
 
+const arrivalLists = { orders: '/orders?status=new', reservations: '/reservations' } as const;
+
 function QueueWatch({ area, queue: { latestArrivalAt, revision } }: { area: keyof Waiting; queue: Queue }) {
   const { t } = useTranslation();
   const { playChime } = useDevice();
@@ -17,7 +19,7 @@ function QueueWatch({ area, queue: { latestArrivalAt, revision } }: { area: keyo
   const alert = useEffectEvent(() => {
     void playChime();
     haptics.attention();
-    const action = { label: t('navigation.view'), onPress: () => openTab(`/${area}`) };
+    const action = { label: t('navigation.view'), onPress: () => openTab(arrivalLists[area]) };
     showToast({ kind: 'news', text: t(`navigation.arrivals.${area}`), action });
   });
 

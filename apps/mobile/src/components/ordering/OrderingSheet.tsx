@@ -5,7 +5,7 @@ import { formatTime } from '../../lib/format';
 import { Field } from '../forms';
 import { Button, Chip, Inline, Notice, RowGroup, Sheet, Toggle } from '../ui';
 
-const preparationTimes = [5, 10, 15, 20, 25, 30, 45, 60, 90, 120];
+const preparationTimes = [5, 10, 15, 20, 30, 45, 60, 90];
 
 interface Props {
   branch: BranchSummary;

@@ -1,7 +1,6 @@
 import { isOrderOpen, orderStatuses, type BranchSummary, type OrderStatus } from '@mohur/contract';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router, useIsFocused } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrdering } from '../../hooks/ordering';
 import { useOrderCounts, useOrders } from '../../hooks/orders';
@@ -16,10 +15,15 @@ function KeepAwake() {
   return null;
 }
 
-export function OrderBoard({ branch }: { branch: BranchSummary }) {
+interface Props {
+  branch: BranchSummary;
+  status: OrderStatus;
+  onChooseStatus: (status: OrderStatus) => void;
+}
+
+export function OrderBoard({ branch, status, onChooseStatus }: Props) {
   const { t } = useTranslation();
   const isInView = useIsFocused();
-  const [status, setStatus] = useState<OrderStatus>('new');
   const orders = useOrders(branch.id, status);
   const counts = useOrderCounts(branch.id);
   const ordering = useOrdering(branch.id);
@@ -40,7 +44,7 @@ export function OrderBoard({ branch }: { branch: BranchSummary }) {
       isTab
       title={t('orders.title')}
       action={<BranchPicker />}
-      toolbar={<ChipTabs choices={tabs} value={status} onChange={setStatus} />}
+      toolbar={<ChipTabs choices={tabs} value={status} onChange={onChooseStatus} />}
       footer={
         <Button
           compact

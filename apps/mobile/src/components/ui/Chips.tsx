@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { haptics } from '../../lib/announcements';
 import { colors, radius, sizes, space } from '../../theme';
@@ -78,10 +78,9 @@ export function ChipTabs<Value>({ choices, value, onChange }: ChipTabsProps<Valu
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
 
-  function choose(chosen: Value) {
-    strip.current?.scrollTo({ x: Math.max(0, (offsets.current.get(chosen) ?? 0) - previousChipPeek) });
-    onChange(chosen);
-  }
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, (offsets.current.get(value) ?? 0) - previousChipPeek) });
+  }, [value]);
 
   return (
     <ScrollView
@@ -101,7 +100,7 @@ export function ChipTabs<Value>({ choices, value, onChange }: ChipTabsProps<Valu
           icon={choice.icon}
           selected={choice.value === value}
           count={choice.count}
-          onPress={() => choose(choice.value)}
+          onPress={() => onChange(choice.value)}
           onLayout={({ nativeEvent }) => offsets.current.set(choice.value, nativeEvent.layout.x)}
         />
       ))}

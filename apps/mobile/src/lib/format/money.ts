@@ -18,8 +18,10 @@ export const formatMoney = (minorUnits: number, currency: string) =>
 export const formatEditableAmount = (minorUnits: number, currency: string) =>
   formatAmount(minorUnits, currency).replaceAll(i18n.t('common.thousandsSeparator'), '');
 
+export const formatPriceDifference = (minorUnits: number, currency: string) =>
+  `${minorUnits < 0 ? '−' : '+'}${formatMoney(Math.abs(minorUnits), currency)}`;
+
 /** `Large +1.00 ₼`, or the name alone where the price doesn't change. */
 export function withPriceDifference(name: string, minorUnits: number, currency: string): string {
-  if (minorUnits === 0) return name;
-  return `${name} ${minorUnits > 0 ? '+' : '−'}${formatMoney(Math.abs(minorUnits), currency)}`;
+  return minorUnits === 0 ? name : `${name}\u00a0${formatPriceDifference(minorUnits, currency)}`;
 }

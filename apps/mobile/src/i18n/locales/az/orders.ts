@@ -89,6 +89,7 @@ export const basket: typeof en.basket = {
   place: 'Sifarişi ver',
   placed: 'Sifariş #{{number}} qəbul edildi',
   changed: 'Sifariş #{{number}} dəyişdirildi',
+  unanswered: 'Cavab gəlmədi, sifariş keçmiş ola bilər. Dəyişmədən yenidən göndərin: təkrar yazılmayacaq.',
   changedElsewhere: 'Siz açandan sonra bu sifariş dəyişdirilib.',
   startAgain: 'Son variantı düzəlt',
 };

@@ -23,7 +23,7 @@ export const menu = {
 
 export const menuCategories = {
   title: 'Categories',
-  hint: 'Hold a handle and drag to reorder. Tap a name to change it.',
+  hint: 'Drag a handle to reorder. Tap a name to edit.',
   add: 'New category',
   addFirst: 'Add a category',
   rename: 'Rename category',

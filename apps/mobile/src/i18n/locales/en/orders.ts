@@ -81,6 +81,7 @@ export const basket = {
   place: 'Place order',
   placed: 'Order #{{number}} placed',
   changed: 'Order #{{number}} changed',
+  unanswered: "No answer came, so this may have gone through. Send it again unchanged: it won't be doubled.",
   changedElsewhere: 'This order has been changed since you opened it.',
   startAgain: 'Edit the latest version',
 };
