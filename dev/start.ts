@@ -5,6 +5,7 @@ import { createDatabaseIfMissing, devDatabaseUrl } from './databases';
 import { seedDemoOnce } from './demo';
 import { demoLogins, demoPassword } from './demo/logins';
 import { spawnExpo } from './expo';
+import { createLoggingGateway } from './logging-gateway';
 import { startMailSink } from './mail-sink';
 import { isPortFree, localNetworkAddress } from './network';
 import { buildDevApp, createDevContext } from './server';
@@ -43,7 +44,10 @@ const publicUrl = `http://${address}:${apiPort}`;
 
 await prepareDatabase();
 const sink = await startMailSink(printMail);
-const context = createDevContext({ databaseUrl: devDatabaseUrl, smtpUrl: sink.url, publicUrl });
+const context = {
+  ...createDevContext({ databaseUrl: devDatabaseUrl, smtpUrl: sink.url, publicUrl }),
+  pushGateway: createLoggingGateway(console.log),
+};
 await seedDemoOnce(context);
 await buildDevApp(context).listen({ host: process.env.HOST ?? '0.0.0.0', port: apiPort });
 const worker = await startWorker(context);

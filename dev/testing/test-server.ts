@@ -3,6 +3,7 @@ import type { Context } from '../../apps/api/src/context';
 import { migrateDatabase } from '../../apps/api/src/database/migrator';
 import { startWorker } from '../../apps/api/src/jobs/worker';
 import { createDatabaseIfMissing, databaseUrlFor, dropDatabase } from '../databases';
+import { createLoggingGateway } from '../logging-gateway';
 import { startMailSink } from '../mail-sink';
 import { buildDevApp, createDevContext } from '../server';
 
@@ -31,6 +32,7 @@ export async function startTestServer(options: { template?: string; parts?: Part
   );
   const context: Context = {
     ...createDevContext({ databaseUrl, smtpUrl: sink.url, publicUrl: '' }),
+    pushGateway: createLoggingGateway(() => undefined),
     ...options.parts,
   };
   await context.pool.query('create table sent_mail (id serial, recipient text, subject text, text text)');

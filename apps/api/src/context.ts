@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { FeedbackModel } from './analyser/analyser';
 import type { Database } from './database/connection';
 import type { Mailer } from './mail/mailer';
+import type { PushGateway } from './push/gateway';
 import type { AccessTokens } from './services/auth/access-tokens';
 
 /** The parts that an entry point hands to the server, the jobs and the services. */
@@ -16,6 +17,8 @@ export interface Context {
   accessTokens: AccessTokens;
   /** Without one, the built-in analyser reads the feedback. */
   feedbackModel?: FeedbackModel;
+  /** Without one, a push is refused. */
+  pushGateway?: PushGateway;
   platformApiKey: string;
   publicUrl: string;
 }

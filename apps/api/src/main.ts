@@ -6,6 +6,7 @@ import { connectDatabase } from './database/connection';
 import { hasPendingMigrations } from './database/migrator';
 import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
+import { createRelayGateway } from './push/gateway';
 import { createAccessTokens } from './services/auth/access-tokens';
 import { readSettings, serverSettings } from './settings';
 import { logSerializers } from './support/logging';
@@ -20,6 +21,11 @@ function connectFeedbackModel() {
   return createHostedModel({ url, name, key, mostComments: settings.FEEDBACK_MODEL_COMMENTS });
 }
 
+function connectPushGateway() {
+  const { PUSH_GATEWAY_URL: url, PUSH_GATEWAY_SECRET: secret } = settings;
+  return url && secret ? createRelayGateway(url, secret) : undefined;
+}
+
 const context: Context = {
   ...connectDatabase(settings.DATABASE_URL, logger),
   clock: systemClock,
@@ -27,6 +33,7 @@ const context: Context = {
   mailer: createSmtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
   accessTokens: createAccessTokens(settings.JWT_SECRET),
   feedbackModel: connectFeedbackModel(),
+  pushGateway: connectPushGateway(),
   platformApiKey: settings.PLATFORM_API_KEY,
   publicUrl: settings.PUBLIC_URL,
 };

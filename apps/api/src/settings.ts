@@ -21,6 +21,8 @@ export const serverSettings = databaseSettings
     SMTP_URL: address(/^smtps?:\/\/./, 'smtps://user:password@host'),
     MAIL_FROM: z.string(missing).includes('@', 'must hold an email address'),
     TRUSTED_PROXIES: z.string().default('loopback'),
+    PUSH_GATEWAY_URL: address(/^https?:\/\/./, 'https://host/pushes').optional(),
+    PUSH_GATEWAY_SECRET: z.string().min(16, 'must be at least 16 characters').optional(),
     FEEDBACK_MODEL_URL: webAddress('http://host:11434/v1').optional(),
     FEEDBACK_MODEL_NAME: z.string().optional(),
     FEEDBACK_MODEL_KEY: z.string().optional(),
@@ -30,6 +32,10 @@ export const serverSettings = databaseSettings
       .min(1)
       .max(10_000)
       .default(40),
+  })
+  .refine((settings) => !settings.PUSH_GATEWAY_URL || settings.PUSH_GATEWAY_SECRET, {
+    path: ['PUSH_GATEWAY_SECRET'],
+    error: 'must be set, to sign what is sent to PUSH_GATEWAY_URL',
   })
   .refine((settings) => !settings.FEEDBACK_MODEL_URL || settings.FEEDBACK_MODEL_NAME, {
     path: ['FEEDBACK_MODEL_NAME'],

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appliedCampaignSchema } from './campaigns';
 import { codeAlphabet, normalizeCode } from './codes';
 import { customerFields, customerSchema, searchQuery } from './customers';
 import { programSchema } from './programs';
@@ -37,6 +38,8 @@ export const cardSchema = listedCardSchema.extend({
   cardToken: z.string(),
   code: z.string(),
   rewards: z.array(rewardSchema),
+  /** Only from a lookup: the best bonus, discount and offer for this customer at that branch now. */
+  campaigns: z.array(appliedCampaignSchema).optional(),
 });
 export type Card = z.infer<typeof cardSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { appliedCampaignSchema } from './campaigns';
 import { cardSchema } from './cards';
 import { rewardSchema } from './rewards';
 import { id, instant } from './values';
@@ -28,7 +29,18 @@ export const stampInput = z.object({
 export type StampInput = z.infer<typeof stampInput>;
 
 export const stampResultSchema = z.object({
-  stamp: z.object({ id, cardId: id, branchId: id, staffId: id, count: z.int(), createdAt: instant }),
+  stamp: z.object({
+    id,
+    cardId: id,
+    branchId: id,
+    staffId: id,
+    /** Everything put on the card, `bonusCount` included. */
+    count: z.int(),
+    bonusCount: z.int(),
+    createdAt: instant,
+  }),
+  /** The bonus that multiplied it. */
+  campaign: appliedCampaignSchema.nullable(),
   card: cardSchema,
   issuedRewards: z.array(rewardSchema),
 });

@@ -9,6 +9,9 @@ export async function enqueue<Name extends keyof Jobs>(
   transaction: Database,
   name: Name,
   payload: Parameters<Jobs[Name]>[1],
+  { afterSeconds = 0 } = {},
 ): Promise<void> {
-  await sql`select graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json)`.execute(transaction);
+  await sql`select graphile_worker.add_job(
+    ${name}, ${JSON.stringify(payload)}::json, run_at => now() + make_interval(secs => ${afterSeconds})
+  )`.execute(transaction);
 }

@@ -1,4 +1,106 @@
+import {
+  campaignResultsSchema,
+  campaignSchema,
+  campaignsQuery,
+  createCampaignInput,
+  currentDiscountSchema,
+  deliverySchema,
+  discountQuery,
+  idParams,
+  noContent,
+  pageOf,
+  pageQuery,
+  pushInput,
+  pushPreviewSchema,
+  pushResultSchema,
+  reachQuery,
+  reachSchema,
+  requiredKeyHeaders,
+  updateCampaignInput,
+} from '@mohur/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { measureReach } from '../services/campaigns/audience';
+import { readCurrentDiscount } from '../services/campaigns/match';
+import { listCampaigns, readCampaign } from '../services/campaigns/read';
+import { readResults } from '../services/campaigns/results';
+import { createCampaign, deleteCampaign, updateCampaign } from '../services/campaigns/save';
+import { listDeliveries } from '../services/pushes/read';
+import { previewPush, sendPush } from '../services/pushes/send';
 
-export const campaignRoutes: (api: Api, context: Context) => void = () => undefined;
+export function campaignRoutes(api: Api, context: Context) {
+  api.get('/campaigns', {
+    config: { permission: 'campaigns.manage' },
+    schema: { querystring: campaignsQuery, response: { 200: pageOf(campaignSchema) } },
+    handler: ({ member, query }) => listCampaigns(context, member, query),
+  });
+
+  api.post('/campaigns', {
+    config: { permission: 'campaigns.manage' },
+    schema: { body: createCampaignInput, response: { 200: campaignSchema } },
+    handler: ({ member, body }) => createCampaign(context, member, body),
+  });
+
+  api.get('/campaigns/reach', {
+    config: { permission: 'campaigns.manage' },
+    schema: { querystring: reachQuery, response: { 200: reachSchema } },
+    handler: ({ member, query }) => measureReach(context, member, query),
+  });
+
+  api.get('/campaigns/discount', {
+    config: { permission: 'orders.serve' },
+    schema: { querystring: discountQuery, response: { 200: currentDiscountSchema } },
+    handler: ({ member, query }) => readCurrentDiscount(context, member, query),
+  });
+
+  api.get('/campaigns/:id', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, response: { 200: campaignSchema } },
+    handler: ({ member, params }) => readCampaign(context, member, params.id),
+  });
+
+  api.patch('/campaigns/:id', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, body: updateCampaignInput, response: { 200: campaignSchema } },
+    handler: ({ member, params, body }) => updateCampaign(context, member, params.id, body),
+  });
+
+  api.delete('/campaigns/:id', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, response: { 204: noContent } },
+    async handler({ member, params }, reply) {
+      await deleteCampaign(context, member, params.id);
+      return reply.code(204).send();
+    },
+  });
+
+  api.get('/campaigns/:id/results', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, response: { 200: campaignResultsSchema } },
+    handler: ({ member, params }) => readResults(context, member, params.id),
+  });
+
+  api.get('/campaigns/:id/push-preview', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, response: { 200: pushPreviewSchema } },
+    handler: ({ member, params }) => previewPush(context, member, params.id),
+  });
+
+  api.post('/campaigns/:id/push', {
+    config: { permission: 'campaigns.manage' },
+    schema: {
+      params: idParams,
+      headers: requiredKeyHeaders,
+      body: pushInput,
+      response: { 200: pushResultSchema },
+    },
+    handler: ({ member, params, body, headers }) =>
+      sendPush(context, member, params.id, body ?? {}, headers['idempotency-key']),
+  });
+
+  api.get('/campaigns/:id/deliveries', {
+    config: { permission: 'campaigns.manage' },
+    schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(deliverySchema) } },
+    handler: ({ member, params, query }) => listDeliveries(context, member, params.id, query),
+  });
+}

@@ -1,4 +1,5 @@
 import {
+  campaignTypes,
   parseCardCode,
   type Card,
   type CardsQuery,
@@ -17,6 +18,7 @@ import { matchesTyped } from '../../database/expressions';
 import { requireActiveBranch, requireAnyBranch, requireBranch, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { notFound, Refusal } from '../../support/refusal';
+import { chooseBest, selectCandidates } from '../campaigns/match';
 import { requireCustomer } from '../customers/read';
 import { programBranchIds, runsAtAny } from '../programs/read';
 import { requireRunningAt } from '../programs/rules';
@@ -61,12 +63,15 @@ export async function presentCard(
  * Every change to a card or its rewards starts here. The programme is locked first, as it is when
  * it's edited, so a stamp can neither miss a new target nor deadlock with it.
  */
-export function lockCard(transaction: Database, actor: Actor, cardId: string): Promise<CardRow> {
+export function selectLockedCard(transaction: Database, actor: Actor, cardId: string) {
   return selectCards(transaction, actor)
     .where('cards.id', '=', cardId)
     .forShare('programs')
-    .forNoKeyUpdate('cards')
-    .executeTakeFirstOrThrow(notFound);
+    .forNoKeyUpdate('cards');
+}
+
+export function lockCard(transaction: Database, actor: Actor, cardId: string): Promise<CardRow> {
+  return selectLockedCard(transaction, actor, cardId).executeTakeFirstOrThrow(notFound);
 }
 
 export async function readCard(context: Context, actor: Actor, cardId: string): Promise<Card> {
@@ -78,15 +83,22 @@ export async function readCard(context: Context, actor: Actor, cardId: string): 
 }
 
 export async function lookUpCard(context: Context, actor: Actor, input: LookupInput): Promise<Card> {
-  requireActiveBranch(actor, input.branchId);
+  const occasion = { branch: requireActiveBranch(actor, input.branchId), now: context.clock() };
   const code = parseCardCode(input.code);
   if (!code) throw new Refusal('card_not_found');
 
   let cards = selectCards(context.database, actor).where('cards.cardToken', '=', code.cardToken);
   if (code.customerId) cards = cards.where('cards.customerId', '=', code.customerId);
-  const card = await cards.executeTakeFirstOrThrow(() => new Refusal('card_not_found'));
+  const { candidates, ...card } = await cards
+    .select(selectCandidates(actor, campaignTypes, occasion))
+    .executeTakeFirstOrThrow(() => new Refusal('card_not_found'));
   requireRunningAt(card.program, input.branchId);
-  return presentCard(context.database, actor, card, context.clock());
+
+  const [presented, campaigns] = await Promise.all([
+    presentCard(context.database, actor, card, occasion.now),
+    chooseBest(context.database, candidates, card.customerId, occasion),
+  ]);
+  return { ...presented, campaigns };
 }
 
 export function listCards(context: Context, actor: Actor, query: CardsQuery): Promise<Page<ListedCard>> {

@@ -21,6 +21,7 @@ export function eraseCustomer(context: Context, actor: Actor, customerId: string
     // Emptied so that a lowered target doesn't issue rewards to nobody.
     await transaction.updateTable('cards').set({ stamps: 0 }).where('customerId', '=', customerId).execute();
 
+    await transaction.deleteFrom('groupPicks').where('customerId', '=', customerId).execute();
     await eraseFromOrders(transaction, customerId);
     await eraseFromReservations(transaction, customerId);
     await transaction

@@ -1,11 +1,12 @@
-import type { CardStatus, Instant, StampInput, StampResult } from '@mohur/contract';
+import type { AppliedCampaign, CardStatus, Instant, StampInput, StampResult } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireActiveBranch, type Member } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
-import { Refusal } from '../../support/refusal';
+import { notFound, Refusal } from '../../support/refusal';
 import { addTime } from '../../support/time';
-import { lockCard, presentCard, type CardRow } from '../cards/read';
+import { chooseBest, selectCandidates } from '../campaigns/match';
+import { presentCard, selectLockedCard, type CardRow } from '../cards/read';
 import { requireActiveProgram, requireRunningAt } from '../programs/rules';
 import { issueRewards } from '../rewards/issue';
 
@@ -29,10 +30,11 @@ async function stampCard(
   transaction: Database,
   member: Member,
   card: CardRow,
-  input: StampInput,
+  { bonus, ...input }: StampInput & { bonus: AppliedCampaign | null },
   now: Instant,
 ): Promise<StampResult> {
-  const { rewardsDue, ...filled } = fillCard(card.stamps + input.count, card.program.stampsRequired);
+  const count = input.count * (bonus?.multiplier ?? 1);
+  const { rewardsDue, ...filled } = fillCard(card.stamps + count, card.program.stampsRequired);
   const changes = { ...filled, lastStampAt: now, lastVisitAt: now };
 
   const stamp = await transaction
@@ -40,6 +42,9 @@ async function stampCard(
     .insertInto('stamps')
     .values({
       ...input,
+      count,
+      bonusCount: count - input.count,
+      campaignId: bonus?.id,
       businessId: member.businessId,
       staffId: member.staffId,
       stampsBefore: card.stamps,
@@ -47,11 +52,16 @@ async function stampCard(
       statusBefore: card.status,
       createdAt: now,
     })
-    .returning(['id', 'cardId', 'branchId', 'staffId', 'count', 'createdAt'])
+    .returning(['id', 'cardId', 'branchId', 'staffId', 'count', 'bonusCount', 'createdAt'])
     .executeTakeFirstOrThrow();
 
   const issuedRewards = await issueRewards(transaction, card, stamp, rewardsDue);
-  return { stamp, issuedRewards, card: await presentCard(transaction, member, { ...card, ...changes }, now) };
+  return {
+    stamp,
+    campaign: bonus,
+    issuedRewards,
+    card: await presentCard(transaction, member, { ...card, ...changes }, now),
+  };
 }
 
 export function addStamps(
@@ -60,11 +70,14 @@ export function addStamps(
   input: StampInput,
   key?: string,
 ): Promise<StampResult> {
-  requireActiveBranch(member, input.branchId);
+  const occasion = { branch: requireActiveBranch(member, input.branchId), now: context.clock() };
   return transactOnce(context, member, { key, request: ['stamp', input] }, async (transaction) => {
-    const card = await lockCard(transaction, member, input.cardId);
+    const { candidates, ...card } = await selectLockedCard(transaction, member, input.cardId)
+      .select(selectCandidates(member, ['bonus'], occasion))
+      .executeTakeFirstOrThrow(notFound);
     const now = context.clock();
     requireStampable(card, input.branchId, now);
-    return stampCard(transaction, member, card, input, now);
+    const [bonus = null] = await chooseBest(transaction, candidates, card.customerId, occasion);
+    return stampCard(transaction, member, card, { ...input, bonus }, now);
   });
 }

@@ -2,6 +2,7 @@ import { standingAt, type Menu, type Storefront } from '@mohur/contract';
 import type { Context } from '../../context';
 import { requireActiveBranch, type Actor } from '../../support/access';
 import { readBusiness } from '../business/read';
+import { listPublicCampaigns } from '../campaigns/read';
 import { listActiveForms } from '../forms/read';
 import { readMenu } from '../menu/read';
 import { readOrdering } from '../ordering/settings';
@@ -22,18 +23,20 @@ function menuForCustomers(menu: Menu, branchId: string): Storefront['menu'] {
 
 export async function readStorefront(context: Context, actor: Actor, branchId: string): Promise<Storefront> {
   requireActiveBranch(actor, branchId);
-  const [profile, { hours, openingNote, ...branch }, ordering, menu, programs, forms] = await Promise.all([
-    readBusiness(context, actor.businessId),
-    context.database
-      .selectFrom('branches')
-      .select(['id', 'name', 'address', 'timezone', 'hours', 'openingNote'])
-      .where('id', '=', branchId)
-      .executeTakeFirstOrThrow(),
-    readOrdering(context.database, actor, branchId, context.clock()),
-    readMenu(context, actor, branchId),
-    listPrograms(context, actor, { branchId, status: 'active', limit: 100 }),
-    listActiveForms(context.database, actor),
-  ]);
+  const [profile, { hours, openingNote, ...branch }, ordering, menu, programs, campaigns, forms] =
+    await Promise.all([
+      readBusiness(context, actor.businessId),
+      context.database
+        .selectFrom('branches')
+        .select(['id', 'name', 'address', 'timezone', 'hours', 'openingNote'])
+        .where('id', '=', branchId)
+        .executeTakeFirstOrThrow(),
+      readOrdering(context.database, actor, branchId, context.clock()),
+      readMenu(context, actor, branchId),
+      listPrograms(context, actor, { branchId, status: 'active', limit: 100 }),
+      listPublicCampaigns(context, actor, branchId),
+      listActiveForms(context.database, actor),
+    ]);
   return {
     profile,
     branch,
@@ -42,6 +45,7 @@ export async function readStorefront(context: Context, actor: Actor, branchId: s
     ordering,
     menu: menuForCustomers(menu, branchId),
     programs: programs.items,
+    campaigns,
     forms,
   };
 }
