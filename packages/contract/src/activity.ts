@@ -14,6 +14,8 @@ export const activityActions = [
   'member_changed',
   'member_revoked',
   'account_deleted',
+  'menu_imported',
+  'customers_imported',
 ] as const;
 export type ActivityAction = (typeof activityActions)[number];
 

@@ -3,7 +3,7 @@ import { id, instant } from './values';
 
 export const cardEventSchema = z.object({
   id: z.string(),
-  kind: z.enum(['joined', 'stamp', 'reward', 'redemption']),
+  kind: z.enum(['joined', 'opening', 'stamp', 'reward', 'redemption']),
   /** The stamp or reward to name when undoing. */
   subjectId: id,
   at: instant,

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@mohur/contract';
 import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
 import { Refusal } from '../support/refusal';
 
 interface UploadLimit {
@@ -26,4 +27,12 @@ export async function readUpload(request: FastifyRequest, limit: UploadLimit) {
   });
   if (!file) throw new Refusal('invalid_input', { fields: { file: 'required' } });
   return { file, fields };
+}
+
+/** Checks an upload's other fields, as a route's schema checks a JSON body. */
+export function parseFields<Fields>(schema: z.ZodType<Fields>, fields: Record<string, unknown>): Fields {
+  const parsed = schema.safeParse(fields);
+  if (parsed.success) return parsed.data;
+  const problems = parsed.error.issues.map(({ path, message }) => [path.join('.'), message]);
+  throw new Refusal('invalid_input', { fields: Object.fromEntries(problems) });
 }

@@ -19,6 +19,9 @@ const eventsOf = (cardId: string) => sql<EventRow>`(
     joined_by_staff_id as staff_id, null::integer as count, null as reward_text, false as undone, false as reversible
   from cards where id = ${cardId}
   union all
+  select '2' || card_id, 'opening', card_id, created_at, null, staff_id, count, null, false, false
+  from opening_stamps where card_id = ${cardId}
+  union all
   select '2' || id, 'stamp', id, created_at, branch_id, staff_id, count, null, undone_at is not null,
     undone_at is null and created_at = (select last_stamp_at from cards where id = ${cardId})
   from stamps where card_id = ${cardId}

@@ -18,6 +18,8 @@ const icons: Record<ActivityAction, IconName> = {
   member_changed: 'key-outline',
   member_revoked: 'person-remove-outline',
   account_deleted: 'person-remove-outline',
+  menu_imported: 'cloud-upload-outline',
+  customers_imported: 'cloud-upload-outline',
 };
 
 export function ActivityRow({ entry }: { entry: ActivityEntry }) {

@@ -7,6 +7,7 @@ import { UndoButton } from './UndoButton';
 
 const looks = {
   joined: { name: 'person-add-outline', tone: 'neutral' },
+  opening: { name: 'cloud-upload-outline', tone: 'neutral' },
   stamp: { name: 'ribbon-outline', tone: 'neutral' },
   reward: { name: 'gift-outline', tone: 'gold' },
   redemption: { name: 'checkmark-done', tone: 'success' },

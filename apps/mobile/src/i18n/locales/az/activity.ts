@@ -23,6 +23,8 @@ export const activity: typeof en.activity = {
     member_changed: 'İcazələri dəyişdi: {{subject}}',
     member_revoked: 'Girişi bağlandı: {{subject}}',
     account_deleted: 'Komanda üzvü hesabını sildi',
+    menu_imported: 'Menyu fayldan idxal edildi',
+    customers_imported: 'Müştərilər fayldan idxal edildi',
   },
   fields: {
     name: 'Ad',

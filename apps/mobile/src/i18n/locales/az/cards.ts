@@ -29,6 +29,8 @@ export const cards: typeof en.cards = {
   undone: 'Geri alınıb',
   events: {
     joined: 'Qoşuldu',
+    opening_one: '{{count}} başlanğıc möhürü',
+    opening_other: '{{count}} başlanğıc möhürü',
     stamp_one: '{{count}} möhür',
     stamp_other: '{{count}} möhür',
     reward: 'Qazanıldı: {{reward}}',

@@ -13,6 +13,8 @@ const actions: Record<ActivityAction, string> = {
   member_changed: 'Access changed: {{subject}}',
   member_revoked: 'Access revoked: {{subject}}',
   account_deleted: 'A team member deleted their account',
+  menu_imported: 'Menu imported from a file',
+  customers_imported: 'Customers imported from a file',
 };
 
 const fields: Record<ActivityField, string> = {

@@ -27,6 +27,8 @@ export const cards = {
   undone: 'Undone',
   events: {
     joined: 'Joined',
+    opening_one: '{{count}} opening stamp',
+    opening_other: '{{count}} opening stamps',
     stamp_one: '{{count}} stamp',
     stamp_other: '{{count}} stamps',
     reward: 'Earned: {{reward}}',

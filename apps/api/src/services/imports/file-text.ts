@@ -1,0 +1,50 @@
+import { isUtf8 } from 'node:buffer';
+import { execFile, type ExecFileException } from 'node:child_process';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { importLimits } from '@mohur/contract';
+import { Refusal } from '../../support/refusal';
+
+const zipSignature = Buffer.from('PK\x03\x04');
+
+// It lies beside this module in the source, and beside the bundle in a build.
+const converter = fileURLToPath(new URL(`workbook-to-csv${extname(import.meta.url)}`, import.meta.url));
+
+function refuseWorkbook({ signal, code }: ExecFileException) {
+  const hitALimit = Boolean(signal) || code === 'ERR_CHILD_PROCESS_STDIO_MAXBUFFER';
+  return new Refusal(hitALimit ? 'import_workbook_too_large' : 'import_workbook_unreadable');
+}
+
+/** In another process, because reading one blocks for seconds and a small one can unpack to gigabytes. */
+function convertWorkbook(workbook: Buffer): Promise<Buffer> {
+  return new Promise((resolve, reject) => {
+    const { stdin } = execFile(
+      process.execPath,
+      [...process.execArgv, '--max-old-space-size=192', converter],
+      { encoding: 'buffer', maxBuffer: 3 * importLimits.bytes, timeout: 60_000 },
+      (failure, csv) => (failure ? reject(refuseWorkbook(failure)) : resolve(csv)),
+    );
+    stdin?.on('error', reject).end(workbook);
+  });
+}
+
+let lastConversion: Promise<unknown> = Promise.resolve();
+
+/** One at a time, so that a burst of uploads can't use up the machine's memory. */
+function convertInTurn(workbook: Buffer): Promise<Buffer> {
+  const conversion = lastConversion.then(() => convertWorkbook(workbook));
+  lastConversion = conversion.then(
+    () => undefined,
+    () => undefined,
+  );
+  return conversion;
+}
+
+/** The file as CSV text, with plain line ends and no byte-order mark. */
+export async function readFileText(file: Buffer): Promise<string> {
+  const isWorkbook = file.subarray(0, zipSignature.length).equals(zipSignature);
+  const csv = isWorkbook ? await convertInTurn(file) : file;
+  // Latin letters in UTF-16 are valid UTF-8, with a zero byte after each.
+  if (!isUtf8(csv) || csv.includes(0)) throw new Refusal('import_not_utf8');
+  return new TextDecoder().decode(csv).replace(/\r\n?/g, '\n');
+}

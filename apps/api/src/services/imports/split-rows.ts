@@ -1,0 +1,44 @@
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import Papa from 'papaparse';
+import { Refusal } from '../../support/refusal';
+
+const sliceLength = 8 * 1024;
+const longestRow = 256 * 1024;
+
+/** Calls `onRow` for each row, letting other requests run in between. What it throws ends the reading. */
+export function splitRows(
+  text: string,
+  delimiter: string,
+  onRow: (cells: string[], row: number) => void,
+): Promise<void> {
+  const read = { rows: 0, characters: 0 };
+  const brokenRow = () => new Refusal('import_row_broken', { details: { row: read.rows + 1 } });
+
+  async function* slices() {
+    for (let start = 0; start < text.length; start += sliceLength) {
+      if (start - read.characters > longestRow) throw brokenRow();
+      yield text.slice(start, start + sliceLength);
+      await nextTurn();
+    }
+  }
+
+  const source = Readable.from(slices());
+  return new Promise((resolve, reject) => {
+    Papa.parse<string[]>(source, {
+      delimiter,
+      newline: '\n',
+      step({ data, errors, meta }) {
+        if (errors.length > 0) throw brokenRow();
+        read.rows += 1;
+        read.characters = meta.cursor;
+        onRow(data, read.rows);
+      },
+      complete: () => resolve(),
+      error(failure) {
+        source.destroy();
+        reject(failure);
+      },
+    });
+  });
+}
