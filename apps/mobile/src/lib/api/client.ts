@@ -36,6 +36,21 @@ export const api = {
 
 const authorizationFor = (tokens: Tokens) => `Bearer ${tokens.accessToken}`;
 
+export interface Download {
+  url: string;
+  headers: Record<string, string>;
+}
+
+/** For a file that the phone saves straight to disk, and so fetches without the interceptors below. */
+export async function prepareDownload(path: string, params: object): Promise<Download> {
+  // An ordinary request first, which renews an expired token.
+  const { config } = await http.get('/me');
+  return {
+    url: http.getUri({ url: path, params }),
+    headers: { Authorization: String(config.headers.Authorization) },
+  };
+}
+
 async function refreshTokens(tokens: Tokens) {
   try {
     const { refreshToken } = tokens;

@@ -1,1 +1,32 @@
-export const exporting = { title: 'exporting' };
+export const exporting = {
+  title: 'Export',
+  kinds: {
+    customers: 'Customers',
+    menu: 'Menu',
+    orders: 'Orders',
+    reservations: 'Reservations',
+    responses: 'Feedback',
+    analytics: 'Analytics',
+  },
+  contents: {
+    customers: 'With their cards and stamps',
+    menu: 'Products, sizes and prices',
+    orders: 'With their items and totals',
+    reservations: 'Past ones and all to come',
+    responses: 'Ratings, votes and comments',
+    analytics: 'Branches side by side',
+  },
+  fileNames: {
+    customers: 'customers',
+    menu: 'menu',
+    orders: 'orders',
+    reservations: 'reservations',
+    responses: 'feedback',
+    analytics: 'analytics',
+  },
+  allTime: 'All time',
+  format: 'You get a CSV file, which opens in Excel and other spreadsheets.',
+  share: 'Export and share',
+  preparing: 'Preparing the file…',
+  failed: "Couldn't save the file. Check your connection and free space, and try again.",
+};

@@ -1,1 +1,84 @@
-export const importing = { title: 'importing' };
+import type { ImportField, SkipReason } from '@mohur/contract';
+
+const fields: Record<ImportField, string> = {
+  name: 'Name',
+  price: 'Price',
+  category: 'Category',
+  description: 'Description',
+  size: 'Size or variation',
+  secondOption: 'Second option',
+  thirdOption: 'Third option',
+  optionName: 'Option group',
+  handle: 'Product code',
+  firstName: 'First name',
+  lastName: 'Last name',
+  phone: 'Phone',
+  stamps: 'Opening stamps',
+  customerId: 'Customer code',
+};
+
+const reasons: Record<SkipReason, string> = {
+  extra_cells: 'It has more cells than there are headings. Put text with a comma in quotation marks.',
+  duplicate_row: 'An earlier row has the same product and size, or the same phone number.',
+  total_row: 'It looks like a total. If it is a product, give it a category.',
+  name_missing: 'It has no name.',
+  name_ambiguous: 'Several products have this name. Add the category to tell them apart.',
+  text_too_long: 'A name or the description is too long.',
+  price_missing: 'It has no price.',
+  price_variable: 'Its price is set at the till. Give it a fixed one.',
+  price_invalid: "That isn't a price in your currency.",
+  price_ambiguous: 'The price has too many decimals, or may mean thousands. Write it as 1250 or 1.25.',
+  price_below_options: 'With its cheapest options, the product would cost less than nothing.',
+  too_many_options: 'The product would have too many options.',
+  phone_missing: 'It has no phone number.',
+  phone_invalid: "That isn't a whole phone number. Start a foreign one with +.",
+  stamps_invalid: 'Stamps must be a whole number from 0 to {{mostStamps}}.',
+  card_in_use: 'This card has had stamps already. Add any that are missing at the counter.',
+};
+
+export const importing = {
+  title: 'Import',
+  step: 'Step {{number}} of 3',
+  what: 'What are you bringing in?',
+  kinds: { menu: 'Menu', customers: 'Customers' },
+  contents: { menu: 'Products, sizes and prices', customers: 'Names, phone numbers and stamps' },
+  advice: {
+    menu: 'Item exports from Square, Loyverse and Shopify work as they come. Your own sheet needs a name and a price in each row.',
+    customers:
+      'Each row needs a name and a phone number. Add a Stamps column, and regulars keep what they have collected.',
+  },
+  limits:
+    'A CSV or Excel (.xlsx) file of up to 10 MB and 50,000 rows. Only the first sheet is read. Nothing is saved until you confirm.',
+  chooseFile: 'Choose a file',
+  pickFailed: "Couldn't open that file. Save it to this phone and try again.",
+  reading: 'Reading the file…',
+  columnsTitle: 'Match the columns',
+  columns: 'Columns in your file',
+  columnFor: 'Column for “{{field}}”',
+  noColumn: 'No column',
+  fields,
+  program: 'Programme for their cards',
+  noProgram:
+    'No programme is active, so customers come in without cards. Start one first to bring their stamps.',
+  preview: 'Preview',
+  checking: 'Checking every row…',
+  reviewTitle: 'Check and confirm',
+  outcomes: { created: 'New', updated: 'To update', unchanged: 'Already here', skipped: 'Skipped' },
+  openingStamps: 'Opening stamps: {{stamps}}\nRewards that they earn now: {{rewards}}',
+  row: 'Row {{row}}',
+  reasons,
+  more: 'and {{number}} more',
+  nothingToImport: 'This file has nothing to add or change.',
+  confirm: {
+    menu_one: 'Import {{number}} product',
+    menu_other: 'Import {{number}} products',
+    customers_one: 'Import {{number}} customer',
+    customers_other: 'Import {{number}} customers',
+  },
+  saving: 'Saving. A large file can take a minute…',
+  done: { menu: 'Your menu is in', customers: 'Your customers are in' },
+  doneCounts: '{{created}} added, {{updated}} updated.',
+  skippedRows: 'Skipped rows',
+  open: { menu: 'Open the menu', customers: 'Open customer cards' },
+  another: 'Import another file',
+};
