@@ -1,5 +1,6 @@
 import { subscriptionStatuses } from '@mohur/contract';
 import { phone, type Device } from '../../apps/mobile/src/lib/device';
+import { createFakePushSender, pushOutcomes } from '../fake-push-sender';
 import { fakeSubscriptionSource } from '../fake-subscription';
 import { BrowserClockPicker } from './BrowserClockPicker';
 import { PasteCamera } from './PasteCamera';
@@ -20,6 +21,7 @@ function watchNetwork(_apiUrl: string, onChange: (hasNetwork: boolean) => void) 
   return () => listeners.abort();
 }
 
+const fakePushOutcome = pushOutcomes.find((outcome) => outcome === setting('push'));
 const fakeSubscription = subscriptionStatuses.find((status) => status === setting('subscription'));
 
 export const browser: Device = {
@@ -38,6 +40,7 @@ export const browser: Device = {
   playChime: async () => (navigator.userActivation.hasBeenActive ? phone.playChime() : undefined),
   documents: browserDocuments,
   sharePicture: async (name, base64Png) => download(name, `data:image/png;base64,${base64Png}`),
+  pushSender: fakePushOutcome ? createFakePushSender(fakePushOutcome) : phone.pushSender,
   subscriptionSource: fakeSubscription ? fakeSubscriptionSource(fakeSubscription) : phone.subscriptionSource,
   openSettings: async () => window.alert('A phone opens its Settings here.'),
 };

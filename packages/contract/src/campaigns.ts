@@ -106,7 +106,11 @@ export const appliedCampaignSchema = campaignSchema.pick({
 });
 export type AppliedCampaign = z.infer<typeof appliedCampaignSchema>;
 
-export const discountQuery = atBranch.extend({ customerId: id.optional() });
+export const discountQuery = atBranch.extend({
+  customerId: id.optional(),
+  /** For an order that is being edited. Otherwise, now. */
+  placedAt: instantInput.optional(),
+});
 export type DiscountQuery = z.infer<typeof discountQuery>;
 export const currentDiscountSchema = z.object({ campaign: appliedCampaignSchema.nullable() });
 export type CurrentDiscount = z.infer<typeof currentDiscountSchema>;

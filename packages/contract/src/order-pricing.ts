@@ -26,6 +26,19 @@ export const lineTotal = (line: Pick<PricedLine, 'qty' | 'unitPrice'>) => line.q
 
 export const orderTotal = (lines: PricedLine[]) => sum(lines.map(lineTotal));
 
+/** To the nearest minor unit, with a half going to the customer. */
+export function discountOn(amount: number, percentOff: number): number {
+  // Hundreds are taken apart, because the largest order times a percentage isn't a safe integer.
+  return Math.floor(amount / 100) * percentOff + Math.round(((amount % 100) * percentOff) / 100);
+}
+
+/** What comes off an order's lines under a campaign, and what is left to pay. */
+export function settleOrder(lines: PricedLine[], campaign: { percentOff: number | null } | null) {
+  const percentOff = campaign?.percentOff ?? 0;
+  const discount = discountOn(orderTotal(lines), percentOff);
+  return { percentOff, discount, total: orderTotal(lines) - discount };
+}
+
 export const quantityOf = (lines: PricedLine[]) => sum(lines.map((line) => line.qty));
 
 export function toWantedItem({ productId, qty, options, note }: PricedLine): WantedItem {

@@ -94,6 +94,10 @@ export const listedOrderSchema = z.object({
   source: z.enum(['online', 'onsite']),
   tableLabel: z.string().nullable(),
   items: z.array(orderItemSchema),
+  /** The campaign that gave `discount`, with the percentage that it had then. */
+  campaign: z.object({ id, title: localizedTextSchema, percentOff: z.int() }).nullable(),
+  discount: z.int(),
+  /** The items less the discount. */
   total: z.int(),
   currency: z.string(),
   note: z.string().nullable(),

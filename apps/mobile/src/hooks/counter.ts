@@ -1,4 +1,4 @@
-import { parseCardCode, type StampResult } from '@mohur/contract';
+import { parseCardCode, type AppliedCampaign, type StampResult } from '@mohur/contract';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceProblem, haptics } from '../lib/announcements';
@@ -6,7 +6,7 @@ import { useCardLookup } from './cards';
 
 type CounterStep =
   | { name: 'scanning'; lastStamp?: StampResult }
-  | { name: 'serving'; cardId: string }
+  | { name: 'serving'; cardId: string; campaigns: AppliedCampaign[] }
   | { name: 'celebrating'; result: StampResult };
 
 const outOfViewMilliseconds = 2000;
@@ -36,7 +36,10 @@ export function useCounter(branchId: string) {
   function lookUp(code: string) {
     if (!parseCardCode(code)) return announceProblem(t('errors.card_not_found'));
     haptics.tick();
-    lookup.mutate({ code, branchId }, { onSuccess: (card) => setStep({ name: 'serving', cardId: card.id }) });
+    lookup.mutate(
+      { code, branchId },
+      { onSuccess: ({ id, campaigns = [] }) => setStep({ name: 'serving', cardId: id, campaigns }) },
+    );
   }
 
   function readFromCamera(code: string) {

@@ -98,13 +98,15 @@ export async function findDiscount(
   return discount ?? null;
 }
 
-/** What an order placed now would get, for the basket's running total. */
+/** What an order would get, for the basket's running total. */
 export async function readCurrentDiscount(
   { database, clock }: Context,
   actor: Actor,
-  { branchId, customerId }: DiscountQuery,
+  { branchId, customerId, placedAt }: DiscountQuery,
 ): Promise<CurrentDiscount> {
   const branch = requireBranch(actor, branchId);
   if (customerId) await requireCustomer(database, actor, customerId);
-  return { campaign: await findDiscount(database, actor, customerId ?? null, { branch, now: clock() }) };
+  return {
+    campaign: await findDiscount(database, actor, customerId ?? null, { branch, now: placedAt ?? clock() }),
+  };
 }

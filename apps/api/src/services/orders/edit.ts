@@ -1,11 +1,20 @@
-import { canEditOrder, orderTotal, toWantedItem, type Order, type UpdateOrderInput } from '@mohur/contract';
+import { canEditOrder, settleOrder, toWantedItem, type Order, type UpdateOrderInput } from '@mohur/contract';
 import type { Context } from '../../context';
-import type { Member } from '../../support/access';
+import type { Database } from '../../database/connection';
+import { requireBranch, type Member } from '../../support/access';
 import { Refusal } from '../../support/refusal';
+import { findDiscount } from '../campaigns/match';
 import { holdCustomer } from './erase';
 import { recordOrderEvent } from './history';
 import { priceBasket, toLineRows } from './lines';
 import { lockOrder, readOrder } from './read';
+
+/** An order keeps its discount. Another customer gets the one that was on for them when it was placed. */
+function discountFor(transaction: Database, member: Member, order: Order, customerId: string | null) {
+  if (customerId === order.customerId) return order.campaign;
+  const placing = { branch: requireBranch(member, order.branchId), now: order.createdAt };
+  return findDiscount(transaction, member, customerId, placing);
+}
 
 export function editOrder(
   context: Context,
@@ -26,6 +35,7 @@ export function editOrder(
     const items = input.items ?? order.items.map(toWantedItem);
     const basket = { branchId: order.branchId, items, agreed: order.items };
     const lines = await priceBasket(transaction, member, basket, now);
+    const campaign = await discountFor(transaction, member, order, customerId);
 
     await transaction.deleteFrom('orderLines').where('orderId', '=', orderId).execute();
     await transaction.insertInto('orderLines').values(toLineRows(order, lines)).execute();
@@ -35,7 +45,8 @@ export function editOrder(
         customerId,
         tableLabel: tableLabel || null,
         note: note || null,
-        total: orderTotal(lines),
+        ...settleOrder(lines, campaign),
+        campaignId: campaign?.id ?? null,
         version: version + 1,
         updatedAt: now,
       })

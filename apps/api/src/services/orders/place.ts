@@ -1,4 +1,10 @@
-import { orderTotal, type CreateOrderInput, type Instant, type LocalDate, type Order } from '@mohur/contract';
+import {
+  settleOrder,
+  type CreateOrderInput,
+  type Instant,
+  type LocalDate,
+  type Order,
+} from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
@@ -7,6 +13,7 @@ import { requireActiveBranch, type Actor } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { addTime, localDateAt } from '../../support/time';
+import { findDiscount } from '../campaigns/match';
 import { readOrdering } from '../ordering/settings';
 import { holdCustomer } from './erase';
 import { recordOrderEvent } from './history';
@@ -30,7 +37,8 @@ export function placeOrder(
   input: CreateOrderInput,
   key?: string,
 ): Promise<Order> {
-  const { id: branchId, timezone } = requireActiveBranch(actor, input.branchId);
+  const branch = requireActiveBranch(actor, input.branchId);
+  const { id: branchId, timezone } = branch;
   const isOnline = actor.role === 'platform';
 
   return transactOnce(context, actor, { key, request: ['order', input] }, async (transaction) => {
@@ -41,6 +49,7 @@ export function placeOrder(
     const localDate = localDateAt(now, timezone);
     const expectedReadyAt = isOnline ? await promiseReadyTime(transaction, actor, branchId, now) : null;
     const lines = await priceBasket(transaction, actor, input, now);
+    const campaign = await findDiscount(transaction, actor, input.customerId ?? null, { branch, now });
 
     const order = await transaction
       .insertInto('orders')
@@ -53,7 +62,8 @@ export function placeOrder(
         source: isOnline ? 'online' : 'onsite',
         tableLabel: input.tableLabel || null,
         note: input.note || null,
-        total: orderTotal(lines),
+        ...settleOrder(lines, campaign),
+        campaignId: campaign?.id,
         currency: actor.business.currency,
         expectedReadyAt,
         createdAt: now,

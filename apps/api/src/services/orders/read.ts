@@ -34,6 +34,11 @@ const customer = sql<Customer | null>`(
   from customers where id = orders.customer_id
 )`.as('customer');
 
+const campaign = sql<Order['campaign']>`(
+  select json_build_object('id', id, 'title', title, 'percentOff', orders.percent_off)
+  from campaigns where id = orders.campaign_id
+)`.as('campaign');
+
 const history = sql<Omit<OrderEvent, 'localAt'>[]>`to_json(array(
   select json_build_object(
     'kind', kind, 'staffName', staff.display_name, 'at', ${isoInstant(sql`order_events.created_at`)}
@@ -55,7 +60,7 @@ function selectOrders(database: Database, actor: Actor) {
   return database
     .selectFrom('orders')
     .selectAll()
-    .select([lines, customer])
+    .select([lines, customer, campaign])
     .where('businessId', '=', actor.businessId);
 }
 

@@ -1,8 +1,8 @@
-import { orderTotal, type Order } from '@mohur/contract';
+import { settleOrder, type Order } from '@mohur/contract';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBasket } from '../../hooks/basket';
-import { useIsPastDoubleTap } from '../../hooks/double-tap';
+import { useBasketDiscount } from '../../hooks/campaigns';
 import { useMembership } from '../../hooks/membership';
 import { useMenu } from '../../hooks/menu';
 import { useSaveOrder } from '../../hooks/orders';
@@ -13,16 +13,12 @@ import { refusalOf } from '../../lib/api/failures';
 import { dotted } from '../../lib/format';
 import { goBack } from '../../lib/navigation';
 import { useIsOffline } from '../../stores/offline';
-import { Button, Notice, Screen, ScrollBody, type ButtonProps } from '../ui';
+import { DiscountLine } from '../orders/OrderLines';
+import { Button, Notice, Panel, Screen, ScrollBody } from '../ui';
+import { DeliberateButton } from '../ui/DeliberateButton';
 import { BasketDetails } from './BasketDetails';
 import { BasketLines } from './BasketLines';
 import { ProductPicker } from './ProductPicker';
-
-/** It appears where Review was, so a double tap on that must not send the order. */
-function SendButton({ disabled, ...button }: ButtonProps) {
-  const isPastDoubleTap = useIsPastDoubleTap();
-  return <Button {...button} disabled={disabled || !isPastDoubleTap} />;
-}
 
 /** Takes a new order, starting from the menu, or edits one, starting from its lines. */
 export function OrderEditor({ branchId, order }: { branchId: string; order?: Order }) {
@@ -32,6 +28,7 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
   const branch = useMembership().branches.find(({ id }) => id === branchId);
   const menu = useMenu(branchId);
   const basket = useBasket(menu.data, order);
+  const campaign = useBasketDiscount(branchId, basket.input.customerId, order);
   const save = useSaveOrder(branchId, order);
   const [step, setStep] = useSteps(order ? 'review' : 'menu', {
     isChanged: basket.isChanged,
@@ -52,7 +49,8 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
     title: order ? t('orders.numbered', { number: order.number }) : t('orders.add'),
     subtitle: branch?.name,
   };
-  const total = money(orderTotal(basket.lines));
+  const bill = settleOrder(basket.lines, campaign);
+  const total = money(bill.total);
   const isEmpty = basket.lines.length === 0;
   const isSaving = save.isPending || save.isSuccess;
 
@@ -68,7 +66,7 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
   }
 
   const submit = (
-    <SendButton
+    <DeliberateButton
       label={dotted(t(order ? 'common.save' : 'basket.place'), total)}
       disabled={isEmpty || isOffline}
       busy={isSaving}
@@ -87,6 +85,11 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
           <Notice tone="danger" icon="help-circle-outline" message={t('basket.unanswered')} />
         )}
         <BasketLines basket={basket} branchId={branchId} onAddMore={() => setStep('menu')} />
+        {campaign && (
+          <Panel>
+            <DiscountLine campaign={campaign} amount={money(bill.discount)} />
+          </Panel>
+        )}
         <BasketDetails basket={basket} isCustomerFixed={order?.source === 'online'} />
       </ScrollBody>
     </Screen>

@@ -1,9 +1,9 @@
-import { lineTotal, type ListedOrder, type PricedLine } from '@mohur/contract';
+import { lineTotal, type AppliedCampaign, type ListedOrder, type PricedLine } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocalize } from '../../hooks/wording';
 import { dotted, formatMoney } from '../../lib/format';
-import { Caption, Column, Divider, Inline, Notice, Panel, Text } from '../ui';
+import { Caption, Column, Divider, Icon, Inline, Notice, Panel, Text } from '../ui';
 
 export function LineDescription({ line }: { line: PricedLine }) {
   const localize = useLocalize();
@@ -30,6 +30,27 @@ export function TotalLine({ amount }: { amount: string }) {
   );
 }
 
+export function DiscountLine({
+  campaign,
+  amount,
+}: {
+  campaign: Pick<AppliedCampaign, 'title' | 'percentOff'>;
+  amount: string;
+}) {
+  const { t } = useTranslation();
+  const localize = useLocalize();
+  return (
+    <Inline accessible>
+      <Icon name="pricetag-outline" color="success" size={24} />
+      <Column gap="none" fill>
+        <Text variant="strong">{localize(campaign.title)}</Text>
+        <Caption>{t('campaigns.percentOff', { percentOff: campaign.percentOff })}</Caption>
+      </Column>
+      <Text color="success">−{amount}</Text>
+    </Inline>
+  );
+}
+
 export function OrderLines({ order }: { order: ListedOrder }) {
   return (
     <Panel>
@@ -46,6 +67,9 @@ export function OrderLines({ order }: { order: ListedOrder }) {
       ))}
       {order.note ? <Notice icon="chatbubble-ellipses-outline" message={order.note} /> : null}
       <Divider />
+      {order.campaign && (
+        <DiscountLine campaign={order.campaign} amount={formatMoney(order.discount, order.currency)} />
+      )}
       <TotalLine amount={formatMoney(order.total, order.currency)} />
     </Panel>
   );

@@ -20,7 +20,12 @@ export function Counter({ branch }: { branch: BranchSummary }) {
       {isCovered && (
         <View style={StyleSheet.absoluteFill}>
           {step.name === 'serving' && (
-            <Serving cardId={step.cardId} onStamped={counter.finishStamp} onDone={counter.nextCustomer} />
+            <Serving
+              cardId={step.cardId}
+              campaigns={step.campaigns}
+              onStamped={counter.finishStamp}
+              onDone={counter.nextCustomer}
+            />
           )}
           {step.name === 'celebrating' && (
             <Celebration result={step.result} onDone={() => counter.nextCustomer(step.result)} />

@@ -1,19 +1,21 @@
 import type { StampResult } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocalize } from '../../hooks/wording';
 import { dotted } from '../../lib/format';
 import { colors, radius, space } from '../../theme';
 import { UndoButton } from '../cards/UndoButton';
 import { Caption, Column, Icon, Inline, Text } from '../ui';
 
 export function LastStamp({
-  result: { card, stamp },
+  result: { card, stamp, campaign },
   onUndone,
 }: {
   result: StampResult;
   onUndone: () => void;
 }) {
   const { t } = useTranslation();
+  const localize = useLocalize();
   return (
     <Inline gap="small" role="alert" style={styles.receipt}>
       <Icon name="checkmark-circle" size={30} color="success" />
@@ -24,6 +26,11 @@ export function LastStamp({
         <Caption color="success">
           {dotted(t('stamps.added', { count: stamp.count }), `${card.stamps}/${card.program.stampsRequired}`)}
         </Caption>
+        {campaign && (
+          <Caption color="success" numberOfLines={1}>
+            {localize(campaign.title)}
+          </Caption>
+        )}
       </Column>
       <UndoButton kind="stamp" subjectId={stamp.id} onUndone={onUndone} />
     </Inline>

@@ -1,4 +1,4 @@
-import type { StampResult } from '@mohur/contract';
+import type { AppliedCampaign, StampResult } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCard } from '../../hooks/cards';
@@ -18,15 +18,17 @@ import {
   Text,
   Touchable,
 } from '../ui';
+import { CampaignsAtCounter } from './CampaignsAtCounter';
 import { CardAtCounter } from './CardAtCounter';
 
 interface Props {
   cardId: string;
+  campaigns: AppliedCampaign[];
   onStamped: (result: StampResult) => void;
   onDone: () => void;
 }
 
-export function Serving({ cardId, onStamped, onDone }: Props) {
+export function Serving({ cardId, campaigns, onStamped, onDone }: Props) {
   const { t } = useTranslation();
   const query = useCard(cardId);
   useAndroidBack(onDone);
@@ -52,6 +54,7 @@ export function Serving({ cardId, onStamped, onDone }: Props) {
                   <Icon name="chevron-forward" color="outline" />
                 </Inline>
               </Touchable>
+              <CampaignsAtCounter campaigns={campaigns} />
               <CardAtCounter card={card} />
             </>
           )}

@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { Linking } from 'react-native';
+import { apiPushSender } from '../push-sender';
 import { apiSubscriptionSource } from '../subscription-source';
 import { QrCamera, askForCamera } from './camera';
 import { playChime } from './chime';
@@ -22,6 +23,7 @@ export const phone = {
   sharePicture,
   documents,
   playChime,
+  pushSender: apiPushSender,
   subscriptionSource: apiSubscriptionSource,
   call: async (phoneNumber: string) => void (await Linking.openURL(`tel:${phoneNumber}`)),
   openSettings: () => Linking.openSettings(),

@@ -1,1 +1,47 @@
-export const groups = { title: 'groups' };
+import type * as en from '../en/groups';
+
+export const groups: typeof en.groups = {
+  title: 'Müştəri qrupları',
+  one: 'Qrup',
+  add: 'Yeni qrup',
+  addFirst: 'Qrup yarat',
+  edit: 'Qrupa düzəliş',
+  choose: 'Qrup seçin',
+  emptyTitle: 'Hələ qrup yoxdur',
+  emptyMessage:
+    'Daimi müştəriləri və ya çoxdan gəlməyənləri bir yerə toplayın, onlara ayrıca kampaniya qurun.',
+  name: 'Ad',
+  kind: 'Kimlər daxildir',
+  kinds: { rule: 'Qaydalarla', picked: 'Əl ilə seçim' },
+  kindHints: {
+    rule: 'Qrup özü yenilənir. Müştəri qoyduğunuz bütün qaydalara uyğun gəlməlidir.',
+    picked: 'Yalnız əlavə etdiyiniz müştərilər.',
+  },
+  inactiveDays: 'Ən azı neçə gündür gəlmir',
+  minStamps: 'Ən azı neçə möhür toplayıb',
+  branchVisited: 'Gəldiyi filial',
+  any: 'Fərqi yoxdur',
+  awayFor_one: '{{count}}+ gündür gəlmir',
+  awayFor_other: '{{count}}+ gündür gəlmir',
+  withStamps_one: '{{count}}+ möhür',
+  withStamps_other: '{{count}}+ möhür',
+  visited: 'Gəldiyi yer: {{branch}}',
+  pickedCount_one: 'Əl ilə seçilmiş {{count}} müştəri',
+  pickedCount_other: 'Əl ilə seçilmiş {{count}} müştəri',
+  usedBy_one: '{{count}} kampaniyada',
+  usedBy_other: '{{count}} kampaniyada',
+  customerCount_one: '{{number}} müştəri',
+  customerCount_other: '{{number}} müştəri',
+  inGroupNow: 'Hazırda bu qrupdadır',
+  nobodyNow: 'Hazırda bu qrupda heç kim yoxdur.',
+  andMore: 'və daha {{number}} nəfər',
+  addCustomer: 'Müştəri əlavə et',
+  removeCustomer: 'Çıxar: {{name}}',
+  showMore: 'Daha çox göstər',
+  inUse:
+    'Bu qrup kampaniyada istifadə olunur, ona görə silinə bilməz. Kampaniya başlayanda qrupda olanlar sonadək ondan yararlanır.',
+  delete: 'Qrupu sil',
+  deleteTitle: '{{name}} silinsin?',
+  deleteMessage: 'Yalnız qrup silinəcək. Müştərilər və kartları qalacaq.',
+  deleted: 'Qrup silindi',
+};

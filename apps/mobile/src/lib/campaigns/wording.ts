@@ -1,0 +1,39 @@
+import { everyWeekday, type BranchSummary, type Campaign, type GroupRule } from '@mohur/contract';
+import { i18n } from '../../i18n';
+import { dotted, formatDate, formatNumber, formatWeekday, onPhoneClock } from '../format';
+
+export const describeCustomerCount = (count: number) =>
+  i18n.t('groups.customerCount', { count, number: formatNumber(count) });
+
+export function describeRule({ branchId, minStamps, inactiveDays }: GroupRule, branches: BranchSummary[]) {
+  const branch = branches.find(({ id }) => id === branchId)?.name ?? i18n.t('cards.anotherBranch');
+  const conditions = dotted(
+    inactiveDays ? i18n.t('groups.awayFor', { count: inactiveDays }) : null,
+    minStamps ? i18n.t('groups.withStamps', { count: minStamps }) : null,
+    branchId && i18n.t('groups.visited', { branch }),
+  );
+  return conditions || i18n.t('campaigns.audiences.all');
+}
+
+export type Effect = Pick<Campaign, 'type' | 'multiplier' | 'percentOff'>;
+
+export function describeEffect({ type, multiplier, percentOff }: Effect): string {
+  if (type === 'bonus' && multiplier) return i18n.t('campaigns.timesStamps', { multiplier });
+  if (type === 'discount' && percentOff) return i18n.t('campaigns.percentOff', { percentOff });
+  return i18n.t(`campaigns.types.${type}`);
+}
+
+export function describeDates({ startAt, endAt, endedAt }: Campaign): string {
+  const dates = [startAt, endedAt && endedAt > startAt ? endedAt : endAt];
+  return [...new Set(dates.map((instant) => formatDate(onPhoneClock(instant))))].join(' – ');
+}
+
+function describeWeekdays(weekdays: number[]) {
+  if (weekdays.length === everyWeekday.length) return i18n.t('campaigns.everyDay');
+  const names = weekdays.map((day) => formatWeekday(day, weekdays.length === 1 ? 'long' : 'short'));
+  const isUnbroken = Math.max(...weekdays) - Math.min(...weekdays) === weekdays.length - 1;
+  return isUnbroken && names.length > 2 ? `${names[0]}–${names.at(-1)}` : names.join(', ');
+}
+
+export const describeHours = ({ weekdays, hours }: Pick<Campaign, 'weekdays' | 'hours'>) =>
+  dotted(describeWeekdays(weekdays), hours && `${hours.open}–${hours.close}`);
