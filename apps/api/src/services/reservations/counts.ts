@@ -1,14 +1,23 @@
 import { calledOffStatuses, type Instant, type Queue } from '@mohur/contract';
 import { sql } from 'kysely';
 import { isoInstant } from '../../database/expressions';
-import type { Span } from '../../support/time';
+import type { Operand, SpanOperand } from '../../database/operands';
 
 /** What every count of reservations means: it starts in the span and wasn't declined or cancelled. */
-export const isCountedIn = ({ from, until }: Span) =>
+export const isCountedIn = ({ from, until }: SpanOperand) =>
   sql<boolean>`(start_at >= ${from} and start_at < ${until} and status <> all(${calledOffStatuses}))`;
 
-export const countReservations = (branchId: string, span: Span) => sql<number>`(
+export const countReservations = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
   select count(*) from reservations where branch_id = ${branchId} and ${isCountedIn(span)}
+)`;
+
+export const countArrivals = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
+  select count(*) from reservations
+  where branch_id = ${branchId} and ${isCountedIn(span)} and status in ('checked_in', 'completed')
+)`;
+
+export const countNoShows = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
+  select count(*) from reservations where branch_id = ${branchId} and ${isCountedIn(span)} and status = 'no_show'
 )`;
 
 /** A request stops waiting once the time that it asked for is over. */

@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
-import type { Span } from '../../support/time';
+import type { Operand, SpanOperand } from '../../database/operands';
 
-export const countStamps = (branchId: string, { from, until }: Span) => sql<number>`(
-  select coalesce(sum(count), 0) from stamps
-  where branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and undone_at is null
+/** What every count of stamps means: given at the branch in the span, and not undone. */
+export const isStampedIn = (branchId: Operand<string>, { from, until }: SpanOperand) => sql<boolean>`(
+  stamps.branch_id = ${branchId} and stamps.created_at >= ${from} and stamps.created_at < ${until}
+  and stamps.undone_at is null
+)`;
+
+export const countStamps = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
+  select coalesce(sum(count), 0) from stamps where ${isStampedIn(branchId, span)}
 )`;

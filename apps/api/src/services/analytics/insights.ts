@@ -1,0 +1,83 @@
+import { absenceDays, type Insight } from '@mohur/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection';
+import { addTime } from '../../support/time';
+import { figuresOf, measures, sumOf, type Tally } from './measures';
+import { runReport } from './run';
+import type { Scope } from './scope';
+import { periodSlices, sliceTable } from './slices';
+
+const mostInsights = 3;
+const expiryNoticeDays = 7;
+
+// Each rule asks for enough events that chance alone is an unlikely cause.
+const notableRatingFall = { stars: 0.3, ratings: 5 };
+const notableSlowing = { drop: 0.2, stamps: 50 };
+const notableNoShows = { rate: 0.15, count: 3 };
+
+interface Evidence {
+  scope: Scope;
+  current: Tally[];
+  previous: Tally[];
+  inactiveCustomers: number;
+  expiringRewards: number;
+}
+
+export async function countExpiringSoon(database: Database, scope: Scope): Promise<number> {
+  const daysAhead = periodSlices(scope).map(({ branchId, until }) => ({
+    branchId,
+    from: until,
+    until: addTime(until, { days: expiryNoticeDays }),
+  }));
+  const tallies = await runReport(
+    database,
+    sql<Tally>`select ${measures.expiredRewards} as expired_rewards from ${sliceTable(daysAhead)}`,
+  );
+  return sumOf(tallies, 'expiredRewards');
+}
+
+function inactiveCustomers({ inactiveCustomers: count }: Evidence): Insight | null {
+  return count > 0 ? { kind: 'inactiveCustomers', count, days: absenceDays.inactive } : null;
+}
+
+function ratingFell({ current, previous }: Evidence): Insight | null {
+  const rating = figuresOf(current).averageRating;
+  const previousRating = figuresOf(previous).averageRating;
+  const fewestRatings = Math.min(sumOf(current, 'ratings'), sumOf(previous, 'ratings'));
+  if (rating === null || previousRating === null || fewestRatings < notableRatingFall.ratings) return null;
+  return previousRating - rating >= notableRatingFall.stars
+    ? { kind: 'ratingFell', rating, previousRating }
+    : null;
+}
+
+const stampsAt = (branchId: string, tallies: Tally[]) =>
+  sumOf(
+    tallies.filter((row) => row.branchId === branchId),
+    'stamps',
+  );
+
+function branchSlowed({ scope, current, previous }: Evidence): Insight | null {
+  const [slowest] = scope.branches
+    .filter(({ id, active }) => active && stampsAt(id, previous) >= notableSlowing.stamps)
+    .map(({ id, name }) => {
+      const before = stampsAt(id, previous);
+      return { branchId: id, name, drop: (before - stampsAt(id, current)) / before };
+    })
+    .sort((first, second) => second.drop - first.drop);
+  return slowest && slowest.drop >= notableSlowing.drop ? { kind: 'branchSlowed', ...slowest } : null;
+}
+
+function frequentNoShows({ current }: Evidence): Insight | null {
+  const rate = figuresOf(current).noShowRate ?? 0;
+  const isNotable = rate >= notableNoShows.rate && sumOf(current, 'noShows') >= notableNoShows.count;
+  return isNotable ? { kind: 'frequentNoShows', rate } : null;
+}
+
+function rewardsExpiring({ expiringRewards: count }: Evidence): Insight | null {
+  return count > 0 ? { kind: 'rewardsExpiring', count, days: expiryNoticeDays } : null;
+}
+
+const rulesByImportance = [inactiveCustomers, ratingFell, branchSlowed, frequentNoShows, rewardsExpiring];
+
+export const chooseInsights = (evidence: Evidence): Insight[] =>
+  rulesByImportance.flatMap((rule) => rule(evidence) ?? []).slice(0, mostInsights);

@@ -1,0 +1,30 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Database } from '../../database/connection';
+
+// Shared by every report in the process, so that the rest of the pool is always left to the counter.
+let freeLanes = 4;
+const waiting: (() => void)[] = [];
+
+async function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
+  if (freeLanes > 0) freeLanes--;
+  else await new Promise<void>((resume) => waiting.push(resume));
+  try {
+    return await work();
+  } finally {
+    const resumeNext = waiting.shift();
+    if (resumeNext) resumeNext();
+    else freeLanes++;
+  }
+}
+
+// Compiling these queries takes longer than running them, and their groups outgrow the default memory.
+const reportSettings = sql`set local jit = off; set local work_mem = '32MB'`;
+
+export function runReport<Row>(database: Database, query: RawBuilder<Row>): Promise<Row[]> {
+  return inLane(() =>
+    database.transaction().execute(async (transaction) => {
+      await reportSettings.execute(transaction);
+      return (await query.execute(transaction)).rows;
+    }),
+  );
+}

@@ -1,0 +1,109 @@
+import { expect, it } from 'vitest';
+import { addTime } from '../../src/support/time';
+import {
+  addResponses,
+  backdateLastVisit,
+  bodyOf,
+  clock,
+  createCafe,
+  createCard,
+  createForm,
+  createReservation,
+  earnReward,
+  moveReservation,
+  readAnalytics,
+  recordPastStamp,
+  times,
+} from '../support';
+
+const insightsOf = async (cafe) => (await readAnalytics(cafe.owner, { days: 7 })).insights;
+
+async function loseCustomer(cafe) {
+  const card = await createCard(cafe);
+  await backdateLastVisit(card, addTime(clock.now, { days: -30 }));
+  return card;
+}
+
+async function dropRating(cafe, responsesAWeek = 5) {
+  const form = await createForm(cafe);
+  await addResponses(cafe, form, Array(responsesAWeek).fill({ rating: 5 }));
+  clock.advance({ days: 8 });
+  await addResponses(cafe, form, Array(responsesAWeek).fill({ rating: 4 }));
+}
+
+async function slowBranch(cafe) {
+  const card = await createCard(cafe);
+  await recordPastStamp(cafe, card, addTime(clock.now, { days: -10 }), { count: 100 });
+  await recordPastStamp(cafe, card, clock.now, { count: 60 });
+}
+
+async function missReservations(cafe) {
+  const booked = await times(3, (index) => createReservation(cafe, { resourceLabel: `T${index}` }));
+  clock.advance({ hours: 7 });
+  for (const reservation of booked) await bodyOf(moveReservation(cafe, reservation, 'no_show'));
+}
+
+it('counts the customers who have stayed away for 30 days', async () => {
+  const cafe = await createCafe();
+  await loseCustomer(cafe);
+  await createCard(cafe);
+
+  expect(await insightsOf(cafe)).toEqual([{ kind: 'inactiveCustomers', count: 1, days: 30 }]);
+});
+
+it("doesn't offer to win back an erased customer", async () => {
+  const cafe = await createCafe();
+  const card = await loseCustomer(cafe);
+
+  await bodyOf(cafe.platform.delete(`/customers/${card.customerId}`));
+
+  expect(await insightsOf(cafe)).toEqual([]);
+});
+
+it('notices a falling rating', async () => {
+  const cafe = await createCafe();
+  await dropRating(cafe);
+
+  expect(await insightsOf(cafe)).toEqual([{ kind: 'ratingFell', rating: 4, previousRating: 5 }]);
+});
+
+it('makes nothing of a handful of ratings', async () => {
+  const cafe = await createCafe();
+  await dropRating(cafe, 4);
+
+  expect(await insightsOf(cafe)).toEqual([]);
+});
+
+it('names a branch that has slowed', async () => {
+  const cafe = await createCafe();
+  await slowBranch(cafe);
+
+  expect(await insightsOf(cafe)).toEqual([
+    { kind: 'branchSlowed', branchId: cafe.branch.id, name: 'Branch A', drop: 0.4 },
+  ]);
+});
+
+it('notices frequent no-shows', async () => {
+  const cafe = await createCafe();
+  await missReservations(cafe);
+
+  expect(await insightsOf(cafe)).toEqual([{ kind: 'frequentNoShows', rate: 1 }]);
+});
+
+it('counts the rewards that expire within a week', async () => {
+  const cafe = await createCafe({ rewardValidityDays: 5 });
+  await earnReward(cafe);
+
+  expect(await insightsOf(cafe)).toEqual([{ kind: 'rewardsExpiring', count: 1, days: 7 }]);
+});
+
+it('keeps to the three that matter most', async () => {
+  const cafe = await createCafe({ rewardValidityDays: 5 });
+  for (const cause of [missReservations, earnReward, slowBranch, loseCustomer]) await cause(cafe);
+
+  expect((await insightsOf(cafe)).map((insight) => insight.kind)).toEqual([
+    'inactiveCustomers',
+    'branchSlowed',
+    'frequentNoShows',
+  ]);
+});
