@@ -1,0 +1,90 @@
+import type { Insight } from '@mohur/contract';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../i18n';
+import { formatNumber } from '../../lib/format';
+import { colors, radius, space } from '../../theme';
+import { Caption, Column, Icon, Text, Touchable, type IconName } from '../ui';
+import { formatPercent, formatRating } from './figures';
+import { openWinBackCampaign } from './win-back';
+
+interface Advice {
+  icon: IconName;
+  finding: string;
+  act: () => void;
+}
+
+function adviceFor(insight: Insight, branchId?: string): Advice {
+  switch (insight.kind) {
+    case 'inactiveCustomers':
+      return {
+        icon: 'people-outline',
+        finding: i18n.t('insights.inactiveCustomers', { ...insight, shown: formatNumber(insight.count) }),
+        act: () => openWinBackCampaign(insight.days, branchId),
+      };
+    case 'ratingFell':
+      return {
+        icon: 'star-half-outline',
+        finding: i18n.t('insights.ratingFell', {
+          before: formatRating(insight.previousRating),
+          now: formatRating(insight.rating),
+        }),
+        act: () => router.push('/feedback'),
+      };
+    case 'branchSlowed':
+      return {
+        icon: 'trending-down-outline',
+        finding: i18n.t('insights.branchSlowed', {
+          name: insight.name,
+          percent: formatPercent(insight.drop),
+        }),
+        act: () => router.push({ pathname: '/campaigns/new', params: { branchId: insight.branchId } }),
+      };
+    case 'frequentNoShows':
+      return {
+        icon: 'calendar-outline',
+        finding: i18n.t('insights.frequentNoShows', { percent: formatPercent(insight.rate) }),
+        act: () => router.navigate('/reservations'),
+      };
+    case 'rewardsExpiring':
+      return {
+        icon: 'gift-outline',
+        finding: i18n.t('insights.rewardsExpiring', { ...insight, shown: formatNumber(insight.count) }),
+        act: () => router.push('/rewards'),
+      };
+  }
+}
+
+export function Insights({ insights, branchId }: { insights: Insight[]; branchId?: string }) {
+  if (insights.length === 0) return null;
+  return (
+    <View style={styles.card}>
+      {insights.map((insight, index) => {
+        const { icon, finding, act } = adviceFor(insight, branchId);
+        return (
+          <Touchable key={insight.kind} onPress={act} style={[styles.row, index > 0 && styles.ruled]}>
+            <Icon name={icon} color="secondaryOnNavy" size={22} />
+            <Column gap="none" fill>
+              <Text variant="label" color="onNavy">
+                {finding}
+              </Text>
+              <Caption color="secondaryOnNavy">{i18n.t(`insights.actions.${insight.kind}`)}</Caption>
+            </Column>
+            <Icon name="chevron-forward" size={18} color="secondaryOnNavy" />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: space.margin,
+    paddingVertical: space.tight,
+    borderRadius: radius.card,
+    backgroundColor: colors.navy,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.gap, paddingVertical: space.gap },
+  ruled: { borderTopWidth: 1, borderColor: colors.hairlineOnNavy },
+});
