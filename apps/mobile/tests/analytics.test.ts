@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import {
   advanceOrder,
   backdateLastVisit,
@@ -95,10 +96,14 @@ it('opens a win-back campaign from the insight', async () => {
   const cafe = await createCafe();
   await backdateLastVisit(await createCard(cafe), daysBeforeNow(31));
   await openApp(cafe.owner, '/analytics');
+  const push = jest.spyOn(router, 'push');
 
   await tap(/1 customer hasn't been in for 30 days/);
 
-  expect(screen).toHavePathnameWithParams('/campaigns/new?template=winBack&inactiveDays=30');
+  expect(push).toHaveBeenCalledWith({
+    pathname: '/campaigns/new',
+    params: { template: 'winBack', inactiveDays: 30 },
+  });
 });
 
 it('follows a programme from joining to redeeming', async () => {

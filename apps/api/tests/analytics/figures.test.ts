@@ -30,6 +30,11 @@ const totalsOf = async (cafe) => (await readAnalytics(cafe.owner)).totals;
 const byBranch = async (cafe, figure) =>
   (await readAnalytics(cafe.owner)).branches.map((branch) => branch[figure]);
 
+async function joinInTheApp(cafe) {
+  const customer = await createAppCustomer(cafe);
+  return bodyOf(cafe.platform.post('/cards', { customerId: customer.id, programId: cafe.program.id }));
+}
+
 describe('loyalty', () => {
   it('counts an undone stamp and its reward nowhere', async () => {
     const cafe = await createCafe();
@@ -61,6 +66,16 @@ describe('loyalty', () => {
     expect(await byBranch(cafe, 'completedCards')).toEqual([0, 1]);
   });
 
+  it('leaves out a card that was filled without ever coming to a branch', async () => {
+    const cafe = await createCafe();
+    const card = await joinInTheApp(cafe);
+    await runSql('update cards set stamps = 3 where id = $1', [card.id]);
+
+    await changeProgram(cafe, { stampsRequired: 3 });
+
+    expect((await totalsOf(cafe)).completedCards).toBe(0);
+  });
+
   it('counts a reward as expired before the job has marked it', async () => {
     const cafe = await createCafe({ rewardValidityDays: 3 });
     await earnReward(cafe);
@@ -72,11 +87,6 @@ describe('loyalty', () => {
 });
 
 describe('a new customer', () => {
-  async function joinInTheApp(cafe) {
-    const customer = await createAppCustomer(cafe);
-    return bodyOf(cafe.platform.post('/cards', { customerId: customer.id, programId: cafe.program.id }));
-  }
-
   it('counts only at the first of two branches that they join', async () => {
     const cafe = await createCafe();
     const otherProgram = await createProgram(cafe, { branchIds: [cafe.otherBranch.id] });

@@ -13,13 +13,14 @@ import {
   moveReservation,
   readAnalytics,
   recordPastStamp,
+  runProgramAtBothBranches,
   times,
 } from '../support';
 
 const insightsOf = async (cafe) => (await readAnalytics(cafe.owner, { days: 7 })).insights;
 
-async function loseCustomer(cafe) {
-  const card = await createCard(cafe);
+async function loseCustomer(cafe, overrides = {}) {
+  const card = await createCard(cafe, overrides);
   await backdateLastVisit(card, addTime(clock.now, { days: -30 }));
   return card;
 }
@@ -49,6 +50,19 @@ it('counts the customers who have stayed away for 30 days', async () => {
   await createCard(cafe);
 
   expect(await insightsOf(cafe)).toEqual([{ kind: 'inactiveCustomers', count: 1, days: 30 }]);
+});
+
+it("counts a branch's inactive customers as their win-back group does", async () => {
+  const cafe = await createCafe();
+  await runProgramAtBothBranches(cafe);
+  await loseCustomer(cafe);
+  await loseCustomer(cafe, { branchId: cafe.otherBranch.id });
+  const branchId = cafe.branch.id;
+
+  const { insights } = await readAnalytics(cafe.owner, { branchId });
+  const group = await bodyOf(cafe.owner.get('/groups/preview', { branchId, inactiveDays: 30 }));
+
+  expect([insights[0].count, group.count]).toEqual([1, 1]);
 });
 
 it("doesn't offer to win back an erased customer", async () => {

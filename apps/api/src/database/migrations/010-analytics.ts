@@ -14,9 +14,7 @@ create function earning_branch(reward rewards) returns uuid stable language sql 
     (select branch_id from stamps
      where card_id = reward.card_id and created_at <= reward.issued_at and undone_at is null
      order by created_at desc limit 1),
-    (select joined_branch_id from cards where id = reward.card_id),
-    (select branch_id from program_branches join branches on branches.id = branch_id
-     where program_id = reward.program_id order by created_at, id limit 1)
+    (select joined_branch_id from cards where id = reward.card_id)
   )
 $$;
 

@@ -14,7 +14,7 @@ interface Props {
   onTouch: (date: LocalDate | undefined) => void;
 }
 
-const mostDottedDays = 10;
+const daysTouchedByAWeek = 8;
 
 const withoutYear = (date: LocalDate) => formatDate(date).replace(/ \d{4}$/, '');
 
@@ -27,6 +27,7 @@ const withWholeDays = (days: DayValue[]) =>
 
 export function DailyChart({ days, look, description, onTouch }: Props) {
   const values = days.map((day) => day.value);
+  const isWeek = days.length <= daysTouchedByAWeek;
   const fill = colors[look.color];
   // A thin gold line would be too faint on white.
   const stroke = look.color === 'gold' ? colors.goldText : fill;
@@ -51,10 +52,10 @@ export function DailyChart({ days, look, description, onTouch }: Props) {
             toOpacity: 0.02,
           }}
           // A day between two days without a value has no line, and needs its dot to be seen.
-          dots={{ visible: days.length <= mostDottedDays || values.includes(null), radius: 2, fill: stroke }}
+          dots={{ visible: isWeek || values.includes(null), radius: 2, fill: stroke }}
           crosshair={{ color: colors.outline }}
           labelStrategy="skip"
-          labelMinGap={6}
+          labelMinGap={isWeek ? 6 : 16}
           formatXLabel={(date) => withoutYear(String(date))}
           interaction={{
             mode: 'tap',
