@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { router } from 'expo-router';
+import { storedCache } from '../src/lib/api/stored-cache';
 import {
   advanceOrder,
   backdateLastVisit,
@@ -14,6 +16,11 @@ import {
   screen,
   tap,
 } from './support';
+
+// The cache is stored up to a second late, and every café's analytics have the same key.
+beforeEach(() => {
+  storedCache.buster = randomUUID();
+});
 
 /** Two stamps at Branch A and four at Branch B today, after four in the period before. */
 async function createBusyCafe() {

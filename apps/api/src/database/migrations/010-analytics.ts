@@ -37,5 +37,4 @@ drop index rewards_used_branch_id_used_at_idx;
 create index rewards_used on rewards (used_branch_id, used_at) include (program_id) where used_at is not null;
 
 create index customers_by_arrival on customers (business_id, created_at);
-create index cards_by_opening on cards (business_id, created_at);
 `;
