@@ -150,6 +150,18 @@ describe('a campaign', () => {
     expect(await screen.findByText('Ended early')).toBeOnTheScreen();
   });
 
+  it('can be deleted while it is a draft', async () => {
+    const cafe = await createCafe();
+    await createCampaign(cafe, { status: 'draft' });
+    await openApp(cafe.manager, '/campaigns');
+    await tap(/Spring treat/);
+
+    await tap('Delete campaign');
+    await tap('Delete');
+
+    expect(await screen.findByText('No campaigns yet')).toBeOnTheScreen();
+  });
+
   it('is read-only for a manager who shares it with other branches', async () => {
     const cafe = await createCafe();
     await openApp(cafe.manager, `/campaigns/${(await createSharedCampaign(cafe)).id}`);

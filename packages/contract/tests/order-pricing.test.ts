@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { lowestPrice, menuLimits, orderLimits, orderTotal, priceItem } from '../src';
+import { discountOn, lowestPrice, menuLimits, orderLimits, orderTotal, priceItem } from '../src';
 
 const seeded = { seed: 4509, numRuns: 300 };
 
@@ -66,4 +66,13 @@ it('has limits under which the largest total is a safe integer', () => {
   const dearestItem = menuLimits.price * (1 + orderLimits.choices);
 
   expect(dearestItem * orderLimits.qty * orderLimits.lines).toBeLessThan(Number.MAX_SAFE_INTEGER);
+});
+
+it.each([
+  [450, 15, 68],
+  [449, 15, 67],
+  [450, 100, 450],
+  [9_007_199_254_740_949, 99, 8_917_127_262_193_540],
+])('rounds the discount on %i at %i percent to %i', (amount, percentOff, discount) => {
+  expect(discountOn(amount, percentOff)).toBe(discount);
 });

@@ -3,6 +3,7 @@ import {
   campaignInput,
   changeCampaign,
   clock,
+  countStatus,
   createBonus,
   createCafe,
   createCampaign,
@@ -112,6 +113,21 @@ describe('saving', () => {
     });
 
     expect(body.code).toBe('campaign_started');
+  });
+
+  it('goes through while its group is being changed', async () => {
+    const cafe = await createCafe();
+
+    const responses = await times(8, async () => {
+      const group = await createGroup(cafe, { rule: { minStamps: 1 } });
+      const campaign = await createCampaign(cafe, { group });
+      return Promise.all([
+        cafe.owner.patch(`/groups/${group.id}`, { rule: { minStamps: 2 } }),
+        changeCampaign(cafe, campaign, { title: { en: 'Tea time' } }),
+      ]);
+    });
+
+    expect(countStatus(responses.flat(), 200)).toBe(16);
   });
 
   it("refuses another business's group", async () => {

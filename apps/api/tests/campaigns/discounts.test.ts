@@ -1,4 +1,3 @@
-import { discountOn } from '@mohur/contract';
 import { expect, it } from 'vitest';
 import {
   changeCampaign,
@@ -33,15 +32,6 @@ it.each([
     discount: 180,
     campaign: { id, title, percentOff: 20 },
   });
-});
-
-it.each([
-  [450, 15, 68],
-  [449, 15, 67],
-  [450, 100, 450],
-  [9_007_199_254_740_949, 99, 8_917_127_262_193_540],
-])('rounds the discount on %i at %i percent to %i', (amount, percentOff, discount) => {
-  expect(discountOn(amount, percentOff)).toBe(discount);
 });
 
 it('applies only the best of several', async () => {

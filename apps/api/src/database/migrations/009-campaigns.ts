@@ -100,6 +100,10 @@ alter table stamps
   add foreign key (business_id, campaign_id) references campaigns (business_id, id);
 create index on stamps (campaign_id) where campaign_id is not null;
 
+-- Group rules look through every card's stamps, which this lets them do without reading the table.
+drop index stamps_card_id_created_at_idx;
+create index stamps_by_card on stamps (card_id, created_at) include (branch_id, undone_at);
+
 alter table orders
   add discount bigint not null default 0 check (discount >= 0),
   add percent_off integer not null default 0 check (percent_off between 0 and 100),

@@ -16,16 +16,21 @@ import { lockOwnCampaign, presentCampaign, requireCampaign } from './read';
 const fixedOnceStarted = ['type', 'startAt', 'audienceType', 'groupId'] as const;
 
 /** The lock keeps the group from being deleted before the campaign is saved. */
-async function holdGroup(transaction: Database, member: Member, groupId: string | null | undefined) {
-  if (!groupId) throw fieldRefusal('groupId', 'campaign_needs_group');
-  const group = await transaction
+async function holdGroup(transaction: Database, member: Member, groupId: string | null) {
+  if (!groupId) return;
+  await transaction
     .selectFrom('customerGroups')
     .select('id')
     .where('businessId', '=', member.businessId)
     .where('id', '=', groupId)
     .forKeyShare()
     .executeTakeFirstOrThrow(notFound);
-  return group.id;
+}
+
+function groupIdOf({ audienceType, groupId }: CreateCampaignInput) {
+  if (audienceType === 'all') return null;
+  if (!groupId) throw fieldRefusal('groupId', 'campaign_needs_group');
+  return groupId;
 }
 
 async function toColumns(transaction: Database, member: Member, fields: CreateCampaignInput) {
@@ -41,7 +46,7 @@ async function toColumns(transaction: Database, member: Member, fields: CreateCa
     hours,
     multiplier: type === 'bonus' ? fields.multiplier : null,
     percentOff: type === 'discount' ? fields.percentOff : null,
-    groupId: fields.audienceType === 'group' ? await holdGroup(transaction, member, fields.groupId) : null,
+    groupId: groupIdOf(fields),
     coverImageId: await imageIdOf(transaction, member, 'coverUrl', fields.coverUrl),
   };
 }
@@ -80,10 +85,13 @@ export function createCampaign(
 ): Promise<Campaign> {
   return context.database.transaction().execute(async (transaction) => {
     const now = context.clock();
+    const columns = await toColumns(transaction, member, input);
+    await holdGroup(transaction, member, columns.groupId);
+
     const { id } = await transaction
       .insertInto('campaigns')
       .values({
-        ...(await toColumns(transaction, member, input)),
+        ...columns,
         ...timesFor(input.status ?? 'draft', null, now),
         businessId: member.businessId,
         createdAt: now,
@@ -108,6 +116,8 @@ export function updateCampaign(
     const after = { ...before, ...input };
     const columns = await toColumns(transaction, member, after);
     requireChangeable(before, after);
+    // A change to a group locks its campaigns, so locking the present group from here could deadlock.
+    if (columns.groupId !== before.groupId) await holdGroup(transaction, member, columns.groupId);
 
     await transaction
       .updateTable('campaigns')

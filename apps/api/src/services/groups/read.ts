@@ -1,12 +1,4 @@
-import {
-  mostPickedCustomers,
-  type Group,
-  type GroupMembers,
-  type GroupRule,
-  type ListedGroup,
-  type Page,
-  type PageQuery,
-} from '@mohur/contract';
+import type { Group, GroupMembers, GroupRule, ListedGroup, Page, PageQuery } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
@@ -48,7 +40,7 @@ export function listGroups(context: Context, actor: Actor, query: PageQuery): Pr
   return readPage(selectGroups(context.database, actor), query, alphabetically('customerGroups.name'));
 }
 
-async function readMembers(context: Context, actor: Actor, isMember: CustomerCondition, most: number) {
+async function readMembers(context: Context, actor: Actor, isMember: CustomerCondition, most: number | null) {
   const customers = await fromCustomers(context.database, actor)
     .select([...customerColumns, sql<number>`count(*) over ()`.as('total')])
     .where(isOwnCustomer(actor))
@@ -69,6 +61,6 @@ export async function readGroup(context: Context, actor: Actor, groupId: string)
   const group = await requireGroup(context.database, actor, groupId);
   const members = group.rule
     ? await readMembers(context, actor, matchesRule(group.rule, context.clock()), sampleSize)
-    : await readMembers(context, actor, isPickedFor(groupId), mostPickedCustomers);
+    : await readMembers(context, actor, isPickedFor(groupId), null);
   return { ...group, members };
 }
