@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { router } from 'expo-router';
 import { storedCache } from '../src/lib/api/stored-cache';
 import {
   advanceOrder,
@@ -103,14 +102,10 @@ it('opens a win-back campaign from the insight', async () => {
   const cafe = await createCafe();
   await backdateLastVisit(await createCard(cafe), daysBeforeNow(31));
   await openApp(cafe.owner, '/analytics');
-  const push = jest.spyOn(router, 'push');
 
   await tap(/1 customer hasn't been in for 30 days/);
 
-  expect(push).toHaveBeenCalledWith({
-    pathname: '/campaigns/new',
-    params: { template: 'winBack', inactiveDays: 30 },
-  });
+  expect(screen).toHavePathnameWithParams('/campaigns/new?template=winBack&inactiveDays=30');
 });
 
 it('follows a programme from joining to redeeming', async () => {
