@@ -71,6 +71,14 @@ it('numbers a skipped row as a spreadsheet does', async () => {
   expect(result.skipped).toEqual([{ row: 6, reason: 'price_missing' }]);
 });
 
+it('counts Windows line ends rightly all through a long file', async () => {
+  const file = `Name,Price\r\nTea,2\r\n${'\r\n'.repeat(20_000)}Latte,`;
+
+  const result = await bodyOf(sendMenu(await createCafe(), file));
+
+  expect(result.skipped).toEqual([{ row: 20_003, reason: 'price_missing' }]);
+});
+
 describe('columns', () => {
   const russian = csv('Меню', 'Товар;Цена;Цена', 'Чай;1,50;2,50');
 

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { importLimits } from '@mohur/contract';
 import { Refusal } from '../../support/refusal';
 
+const sliceBytes = 8 * 1024;
 const zipSignature = Buffer.from('PK\x03\x04');
 
 // It lies beside this module in the source, and beside the bundle in a build.
@@ -40,11 +41,23 @@ function convertInTurn(workbook: Buffer): Promise<Buffer> {
   return conversion;
 }
 
-/** The file as CSV text, with plain line ends and no byte-order mark. */
-export async function readFileText(file: Buffer): Promise<string> {
+export async function toUtf8Csv(file: Buffer): Promise<Buffer> {
   const isWorkbook = file.subarray(0, zipSignature.length).equals(zipSignature);
   const csv = isWorkbook ? await convertInTurn(file) : file;
   // Latin letters in UTF-16 are valid UTF-8, with a zero byte after each.
   if (!isUtf8(csv) || csv.includes(0)) throw new Refusal('import_not_utf8');
-  return new TextDecoder().decode(csv).replace(/\r\n?/g, '\n');
+  return csv;
+}
+
+/** The text in short slices, with plain line ends and no byte-order mark. */
+export function* textSlices(csv: Buffer) {
+  const decoder = new TextDecoder();
+  let start = 0;
+  while (start < csv.length) {
+    const cut = start + sliceBytes;
+    const splitsLineEnd = csv.toString('latin1', cut - 1, cut + 1) === '\r\n';
+    const end = splitsLineEnd ? cut + 1 : cut;
+    yield decoder.decode(csv.subarray(start, end), { stream: true }).replace(/\r\n?/g, '\n');
+    start = end;
+  }
 }

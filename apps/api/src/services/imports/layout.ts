@@ -2,11 +2,12 @@ import type { ImportKind } from '@mohur/contract';
 import Papa from 'papaparse';
 import { Refusal } from '../../support/refusal';
 import { cleanCell, excerpt } from './cells';
+import { textSlices } from './file-text';
 import { recogniseHeadings } from './headings';
 import { paced } from './pacing';
 
 const delimiters = [',', ';', '\t', '|'];
-const sample = { characters: 64 * 1024, rows: 30 };
+const sample = { bytes: 64 * 1024, rows: 30 };
 const mostColumns = 500;
 
 export interface Layout {
@@ -46,10 +47,10 @@ function* possibleLayouts(text: string, kind: ImportKind) {
 }
 
 /** The headings are the row with the most known ones, or else the row that tops the longest table. */
-export async function findLayout(text: string, kind: ImportKind): Promise<Layout> {
+export async function findLayout(csv: Buffer, kind: ImportKind): Promise<Layout> {
+  const text = [...textSlices(csv.subarray(0, sample.bytes))].join('');
   const candidates = [];
-  for await (const candidate of paced(possibleLayouts(text.slice(0, sample.characters), kind)))
-    candidates.push(candidate);
+  for await (const candidate of paced(possibleLayouts(text, kind))) candidates.push(candidate);
 
   const [best] = candidates.sort(
     (one, other) => other.knownHeadings - one.knownHeadings || other.rowsBeneath - one.rowsBeneath,

@@ -2,13 +2,13 @@ import { Readable } from 'node:stream';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { Refusal } from '../../support/refusal';
+import { textSlices } from './file-text';
 
-const sliceLength = 8 * 1024;
 const longestRow = 256 * 1024;
 
 /** Calls `onRow` for each row, letting other requests run in between. What it throws ends the reading. */
 export function splitRows(
-  text: string,
+  csv: Buffer,
   delimiter: string,
   onRow: (cells: string[], row: number) => void,
 ): Promise<void> {
@@ -16,9 +16,11 @@ export function splitRows(
   const brokenRow = () => new Refusal('import_row_broken', { details: { row: read.rows + 1 } });
 
   async function* slices() {
-    for (let start = 0; start < text.length; start += sliceLength) {
-      if (start - read.characters > longestRow) throw brokenRow();
-      yield text.slice(start, start + sliceLength);
+    let handedOver = 0;
+    for (const slice of textSlices(csv)) {
+      if (handedOver - read.characters > longestRow) throw brokenRow();
+      handedOver += slice.length;
+      yield slice;
       await nextTurn();
     }
   }

@@ -10,7 +10,7 @@ import {
 } from '@mohur/contract';
 import { Refusal } from '../../support/refusal';
 import { cleanCell, keyOf } from './cells';
-import { readFileText } from './file-text';
+import { toUtf8Csv } from './file-text';
 import { recogniseHeadings } from './headings';
 import { findLayout } from './layout';
 import { splitRows } from './split-rows';
@@ -25,7 +25,7 @@ export type TableRow = Partial<Record<ImportField, string>> & {
 };
 
 export async function describeColumns(kind: ImportKind, { bytes }: ImportRequest): Promise<ImportColumns> {
-  const { headings, firstRows } = await findLayout(await readFileText(bytes), kind);
+  const { headings, firstRows } = await findLayout(await toUtf8Csv(bytes), kind);
   return {
     columns: headings.map((heading, index) => ({
       heading,
@@ -54,8 +54,8 @@ function locateFields(kind: ImportKind, headings: string[], corrections?: Column
 const hasText = (cells: string[]) => cells.some((cell) => cell.trim());
 
 export async function readTable(kind: ImportKind, { bytes, mapping }: ImportRequest) {
-  const text = await readFileText(bytes);
-  const { delimiter, headingRow, headings } = await findLayout(text, kind);
+  const csv = await toUtf8Csv(bytes);
+  const { delimiter, headingRow, headings } = await findLayout(csv, kind);
   const fields = locateFields(kind, headings, mapping);
   const rows: TableRow[] = [];
 
@@ -65,7 +65,7 @@ export async function readTable(kind: ImportKind, { bytes, mapping }: ImportRequ
     return tableRow;
   }
 
-  await splitRows(text, delimiter, (cells, row) => {
+  await splitRows(csv, delimiter, (cells, row) => {
     if (row <= headingRow || !hasText(cells)) return;
     if (rows.length === importLimits.rows) throw new Refusal('import_too_many_rows');
     rows.push(toTableRow(cells, row));

@@ -1,4 +1,5 @@
 import type { ImportResult, Program } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../database/connection';
 import { takeTurn } from '../../../database/locks';
@@ -12,6 +13,8 @@ import { readTable, type ImportRequest } from '../table';
 import { gatherPeople } from './people';
 import { countOpeningStamps, planCustomers, type CustomerPlan } from './plan';
 import { saveCustomerPlan } from './save';
+
+const largeImport = 2000;
 
 /** The one that was asked for, or else the only active one. */
 async function chooseProgram(database: Database, member: Member, programId?: string) {
@@ -32,6 +35,11 @@ async function chooseProgram(database: Database, member: Member, programId?: str
 /** Holds back a change of target. Stamps share this lock, so they go on. */
 async function holdPrograms(transaction: Database, { businessId }: Member) {
   await transaction.selectFrom('programs').where('businessId', '=', businessId).forShare().execute();
+}
+
+/** Until autovacuum came by, the planner would take the business for as small as it was, and scan all of it. */
+async function refreshStatistics(database: Database) {
+  await sql`analyze (skip_locked) customers, cards, rewards, opening_stamps`.execute(database);
 }
 
 export async function importCustomers(
@@ -61,7 +69,7 @@ export async function importCustomers(
   }
 
   const request = await fingerprintOf('customers', file);
-  return transactOnce(context, member, { key, request }, async (transaction) => {
+  const result = await transactOnce(context, member, { key, request }, async (transaction) => {
     await takeTurn(transaction, 'customer import', member.businessId);
     await holdPrograms(transaction, member);
     const program = await chooseProgram(transaction, member, file.programId);
@@ -72,4 +80,6 @@ export async function importCustomers(
       await recordActivity(transaction, member, { action: 'customers_imported', subject: '', at: now });
     return resultOf(saved, program);
   });
+  if (result.created >= largeImport) await refreshStatistics(context.database);
+  return result;
 }
