@@ -79,9 +79,31 @@ it('lists each answer with its question', async () => {
   ]);
 });
 
+it("compares a manager's own branches, without what was imported", async () => {
+  const cafe = await createCafe();
+  await stamp(cafe, await createCard(cafe), { count: 2 });
+  await bodyOf(sendCustomers(cafe, csv('Name,Phone,Stamps', 'Leyla,0502000001,7')));
+  clock.advance({ minutes: 1 });
+
+  expect(await exportRows(cafe.manager, 'analytics', { days: 7 })).toMatchObject([
+    { Branch: 'Branch A', 'New customers': '1', Stamps: '2', 'Completed cards': '0' },
+    { Branch: 'Total', 'New customers': '1', Stamps: '2', 'Completed cards': '0' },
+  ]);
+});
+
+it('has every product of a long category, in order', async () => {
+  const cafe = await createCafe();
+  const names = Array.from({ length: 50 }, (_, index) => `Tea ${index}`);
+  await sendMenu(cafe, csv('Name,Price', ...names.map((name) => `${name},2`)));
+
+  const rows = await exportRows(cafe.owner, 'menu');
+
+  expect(rows.map((row) => row.Name)).toEqual(names);
+});
+
 it('has every row once, over many pages', async () => {
   const cafe = await createCafe();
-  const phones = Array.from({ length: 650 }, (_, index) => `+99455${2_000_000 + index}`);
+  const phones = Array.from({ length: 2050 }, (_, index) => `+99455${2_000_000 + index}`);
   await sendCustomers(cafe, csv('Name,Phone', ...phones.map((phone) => `Aysel,${phone}`)));
 
   const rows = await exportRows(cafe.owner, 'customers');

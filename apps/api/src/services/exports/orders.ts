@@ -29,7 +29,17 @@ function selectOrders({ context, member, branchIds, days }: ExportScope) {
   const orders = context.database
     .selectFrom('orders')
     .innerJoin('branches', 'branches.id', 'orders.branchId')
-    .select(['number', 'source', 'status', 'tableLabel', 'total', 'currency', 'note', 'cancelReason'])
+    .select([
+      'number',
+      'source',
+      'status',
+      'tableLabel',
+      'discount',
+      'total',
+      'currency',
+      'note',
+      'cancelReason',
+    ])
     .select(['branches.name as branch', atBranchTime('orders.createdAt').as('placed')])
     .select([lines.as('lines'), customerName.as('customer')])
     .where('orders.businessId', '=', member.businessId)
@@ -52,6 +62,7 @@ export async function* orderSheet(scope: ExportScope): Sheet {
       order.tableLabel,
       order.customer,
       order.lines.map((line) => describeLine(member, line)).join('; '),
+      inMajorUnits(order.discount, order.currency),
       inMajorUnits(order.total, order.currency),
       order.currency,
       order.note,

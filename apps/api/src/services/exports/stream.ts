@@ -3,6 +3,7 @@ import type { ExportKind, ExportQuery } from '@mohur/contract';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
 import { requireBranch, type Member } from '../../support/access';
+import { analyticsSheet } from './analytics';
 import { customerSheet } from './customers';
 import { menuSheet } from './menu';
 import { orderSheet } from './orders';
@@ -17,6 +18,7 @@ const sheets: Record<ExportKind, (scope: ExportScope) => Sheet> = {
   orders: orderSheet,
   reservations: reservationSheet,
   responses: responseSheet,
+  analytics: analyticsSheet,
 };
 
 // Without it, Excel reads the file in the computer's own code page.

@@ -1,4 +1,4 @@
-import type { ExportKind, ExportQuery } from '@mohur/contract';
+import { analyticsPeriods, analyticsQuery, type ExportKind, type ExportQuery } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/membership';
 import { ChipTabs } from '../ui';
@@ -32,10 +32,13 @@ export function ExportPeriodChips({ kind, days, onChange }: PeriodProps) {
   const { t } = useTranslation();
   if (kind === 'customers' || kind === 'menu') return null;
 
-  const periods = ([7, 30, 90] as const).map((count) => ({
+  const periods = analyticsPeriods.map((count) => ({
     value: count,
     label: t('common.dayCount', { count }),
   }));
+  if (kind === 'analytics')
+    return <ChipTabs choices={periods} value={analyticsQuery.parse({ days }).days} onChange={onChange} />;
+
   const allTime = { value: undefined, label: t('exporting.allTime') };
   return <ChipTabs<Days> choices={[allTime, ...periods]} value={days} onChange={onChange} />;
 }

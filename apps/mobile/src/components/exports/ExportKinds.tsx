@@ -8,6 +8,7 @@ const icons: Record<ExportKind, IconName> = {
   orders: 'receipt-outline',
   reservations: 'calendar-outline',
   responses: 'chatbubbles-outline',
+  analytics: 'stats-chart-outline',
 };
 
 export function ExportKinds({
