@@ -29,16 +29,12 @@ export function hasVisited({ branchIds, after, before }: VisitFilter): CustomerC
       after ? sql`${sql.ref(timeColumn)} > ${after}` : always,
       before ? sql`${sql.ref(timeColumn)} < ${before}` : always,
     );
-  return holdsCard(sql`(
-    ${fits('cards.joinedBranchId', 'cards.createdAt')}
-    or exists (
-      select from stamps
-      where card_id = cards.id and undone_at is null and ${fits('stamps.branchId', 'stamps.createdAt')}
-    )
-    or exists (
-      select from rewards
-      where card_id = cards.id and used_at is not null and ${fits('rewards.usedBranchId', 'rewards.usedAt')}
-    )
+  return holdsCard(sql`cards.id in (
+    select id from cards where ${fits('cards.joinedBranchId', 'cards.createdAt')}
+    union all
+    select card_id from stamps where undone_at is null and ${fits('stamps.branchId', 'stamps.createdAt')}
+    union all
+    select card_id from rewards where used_at is not null and ${fits('rewards.usedBranchId', 'rewards.usedAt')}
   )`);
 }
 
