@@ -3,16 +3,19 @@ import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
+import { treatBlanksAsAbsent } from './http/blanks';
 import { releaseConnectionsWhenDraining } from './http/draining';
-import { answerErrors } from './http/errors';
+import { answerError, answerErrors } from './http/errors';
 import { guardRoutes } from './http/guard';
 import { describeApi } from './http/openapi';
 import { logRequests } from './http/request-log';
+import { limitRequestRate } from './http/request-rate';
 import { registerRoutes } from './routes';
+import { trafficDefaults } from './settings';
 
 const largestBodyBytes = 1024 * 1024;
 
-export function buildApp(context: Context, trustedProxies = 'loopback') {
+export function buildApp(context: Context, { trustedProxies, requestsPerMinute } = trafficDefaults) {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
@@ -20,10 +23,12 @@ export function buildApp(context: Context, trustedProxies = 'loopback') {
     trustProxy: trustedProxies,
     bodyLimit: largestBodyBytes,
     requestTimeout: 120_000,
+    frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   answerErrors(app);
+  treatBlanksAsAbsent(app);
   releaseConnectionsWhenDraining(app);
   logRequests(app);
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
@@ -31,6 +36,7 @@ export function buildApp(context: Context, trustedProxies = 'loopback') {
   describeApi(app);
   app.register(async (api) => {
     guardRoutes(api, context);
+    limitRequestRate(api, requestsPerMinute);
     registerRoutes(api.withTypeProvider(), context);
   });
   return app;

@@ -3,7 +3,9 @@ import { createHostedModel } from './analyser/hosted-model';
 import { buildApp } from './app';
 import type { Context } from './context';
 import { connectDatabase } from './database/connection';
+import { isDatabaseAway } from './database/failures';
 import { hasPendingMigrations } from './database/migrator';
+import { watchDatabase } from './database/watchdog';
 import { startWorker } from './jobs/worker';
 import { createSmtpMailer } from './mail/mailer';
 import { createRelayGateway } from './push/gateway';
@@ -48,7 +50,18 @@ const isBehind = await hasPendingMigrations(context.database).catch((error: Erro
 );
 if (isBehind) refuseToStart('The database is behind this version. Run `npm run migrate` first.');
 
-const app = buildApp(context, settings.TRUSTED_PROXIES);
+watchDatabase(context.pool, logger);
+
+// The job queue doesn't wait for the write that records a job's end, so nothing else can catch its failure.
+process.on('unhandledRejection', (error) => {
+  if (!(error instanceof Error && isDatabaseAway(error))) throw error;
+  logger.warn({ err: error }, 'a background query failed');
+});
+
+const app = buildApp(context, {
+  trustedProxies: settings.TRUSTED_PROXIES,
+  requestsPerMinute: settings.REQUESTS_PER_MINUTE,
+});
 const worker = await startWorker(context);
 await app.listen({ host: settings.HOST, port: settings.PORT });
 

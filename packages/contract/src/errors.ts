@@ -9,6 +9,7 @@ import { feedbackErrors } from './feedback';
 import { groupErrors } from './groups';
 import { imageErrors } from './images';
 import { importErrors } from './imports';
+import { limitErrors } from './limits';
 import { menuErrors } from './menu';
 import { moneyErrors } from './money';
 import { orderErrors } from './orders';
@@ -19,7 +20,7 @@ import { stampErrors } from './stamps';
 import { teamErrors } from './team';
 
 export const commonErrors = {
-  unreadable_request: { status: 400, message: "The request couldn't be read." },
+  unreadable_request: { status: 422, message: "The request couldn't be read." },
   forbidden: { status: 403, message: "Your role doesn't allow this." },
   not_found: { status: 404, message: "We couldn't find that. It may have been removed." },
   too_large: { status: 413, message: 'That is too large to send.' },
@@ -43,6 +44,7 @@ export const apiErrors = {
   ...groupErrors,
   ...imageErrors,
   ...importErrors,
+  ...limitErrors,
   ...menuErrors,
   ...moneyErrors,
   ...orderErrors,

@@ -19,6 +19,7 @@ export * from './home';
 export * from './images';
 export * from './imports';
 export * from './languages';
+export * from './limits';
 export * from './menu';
 export * from './money';
 export * from './opening-hours';

@@ -18,7 +18,13 @@ setTypeParser(builtins.NUMERIC, Number);
 pg.defaults.user ??= userInfo().username;
 
 export function connectDatabase(connectionString: string, logger?: Logger) {
-  const pool = new pg.Pool({ connectionString, max: 20, connectionTimeoutMillis: 3000 });
+  const pool = new pg.Pool({
+    connectionString,
+    max: 20,
+    connectionTimeoutMillis: 3000,
+    // Frees the cards and keys locked by a process whose machine vanished without closing its connections.
+    idle_in_transaction_session_timeout: 60_000,
+  });
 
   // Without listeners, a dropped connection would end the process. Its query fails by itself.
   const noteDrop = (error: Error) => logger?.warn({ err: error }, 'database connection dropped');

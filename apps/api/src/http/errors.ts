@@ -1,13 +1,13 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
-import { isDatabaseAway } from '../database/failures';
+import { isDatabaseAway, isDeadlock } from '../database/failures';
 import { Refusal } from '../support/refusal';
 
 const fieldName = (instancePath: string) => instancePath.slice(1).replaceAll('/', '.');
 
 function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
-  if (isDatabaseAway(error)) return new Refusal('unavailable');
+  if (isDatabaseAway(error) || isDeadlock(error)) return new Refusal('unavailable');
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
     const problems = error.validation.map((issue) => [
@@ -22,14 +22,16 @@ function toRefusal(error: FastifyError): Refusal {
   return new Refusal('internal_error');
 }
 
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = toRefusal(error);
+  if (status >= 500) request.log.error({ err: error }, 'request failed');
+  if (status === 429) reply.header('retry-after', body.details?.seconds);
+  return reply.code(status).type('application/json').send(body);
+}
+
 export function answerErrors(app: FastifyInstance) {
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found');
   });
-
-  app.setErrorHandler<FastifyError>((error, request, reply) => {
-    const refusal = toRefusal(error);
-    if (refusal.status >= 500) request.log.error({ err: error }, 'request failed');
-    return reply.code(refusal.status).type('application/json').send(refusal.body);
-  });
+  app.setErrorHandler(answerError);
 }

@@ -4,20 +4,26 @@ import { mailUnansweredOrders } from '../services/orders/unanswered-mail';
 import { deliverPushBatch, resumePushes } from '../services/pushes/deliver';
 import { expireRewards } from '../services/rewards/expire';
 import { mailInvitation } from '../services/staff/invitations';
+import { cleanUp } from './clean-up';
+import { recoverJobs } from './recover';
 
 export const jobs = {
+  cleanUp,
   deliverPushBatch,
   expireRewards,
   findUnansweredOrders,
   mailInvitation,
   mailPasswordReset,
   mailUnansweredOrders,
+  recoverJobs,
   resumePushes,
 };
 
 /** Cron patterns, in UTC, for the jobs that run by themselves. */
 export const schedule: Partial<Record<keyof typeof jobs, string>> = {
+  cleanUp: '17 * * * *',
   expireRewards: '* * * * *',
   findUnansweredOrders: '* * * * *',
+  recoverJobs: '* * * * *',
   resumePushes: '* * * * *',
 };

@@ -1,15 +1,21 @@
 import { Logger, parseCronItems, run, type RunnerOptions, type Task } from 'graphile-worker';
 import type { Context } from '../context';
+import { isUnknownRecipient } from '../mail/mailer';
 import { jobs, schedule } from '.';
 
 type Job = (context: Context, payload: never) => Promise<void>;
 
 export function workerOptions(context: Context): RunnerOptions {
+  function failUnlessHopeless(error: Error) {
+    if (!isUnknownRecipient(error)) throw error;
+    context.logger.warn({ err: error }, 'mail was refused for good');
+  }
+
   // A payload was checked against its job's type when it was enqueued.
   const toTask =
     (job: Job): Task =>
     (payload) =>
-      job(context, payload as never);
+      job(context, payload as never).catch(failUnlessHopeless);
 
   return {
     pgPool: context.pool,

@@ -18,13 +18,21 @@ import { renameAccount } from '../services/account/rename';
 export function accountRoutes(api: Api, context: Context) {
   api.patch('/me', {
     config: { permission: 'account.manage' },
-    schema: { body: renameAccountInput, response: { 200: membershipSchema } },
+    schema: {
+      summary: "Change one's own name",
+      body: renameAccountInput,
+      response: { 200: membershipSchema },
+    },
     handler: ({ member, body }) => renameAccount(context, member, body.displayName),
   });
 
   api.post('/me/password', {
     config: { permission: 'account.manage' },
-    schema: { body: changePasswordInput, response: { 204: noContent } },
+    schema: {
+      summary: "Change one's own password, and sign out everywhere else",
+      body: changePasswordInput,
+      response: { 204: noContent },
+    },
     handler: async ({ member, body }, reply) => {
       await changePassword(context, member, body);
       return reply.code(204).send();
@@ -33,7 +41,7 @@ export function accountRoutes(api: Api, context: Context) {
 
   api.post('/me/delete', {
     config: { permission: 'account.manage' },
-    schema: { body: deleteAccountInput, response: { 204: noContent } },
+    schema: { summary: "Delete one's own account", body: deleteAccountInput, response: { 204: noContent } },
     handler: async ({ member, body }, reply) => {
       await deleteAccount(context, member, body.currentPassword);
       return reply.code(204).send();
@@ -42,7 +50,11 @@ export function accountRoutes(api: Api, context: Context) {
 
   api.post('/auth/forgot-password', {
     config: { permission: 'public' },
-    schema: { body: forgotPasswordInput, response: { 204: noContent } },
+    schema: {
+      summary: 'Mail a code for choosing a new password',
+      body: forgotPasswordInput,
+      response: { 204: noContent },
+    },
     handler: async ({ body, ip }, reply) => {
       await requestPasswordReset(context, body.email, ip);
       return reply.code(204).send();
@@ -51,7 +63,11 @@ export function accountRoutes(api: Api, context: Context) {
 
   api.post('/auth/reset-password', {
     config: { permission: 'public' },
-    schema: { body: resetPasswordInput, response: { 200: signedInSchema } },
+    schema: {
+      summary: 'Choose a new password with a mailed code, and sign in',
+      body: resetPasswordInput,
+      response: { 200: signedInSchema },
+    },
     handler: ({ body, ip }) => resetPassword(context, body, ip),
   });
 }

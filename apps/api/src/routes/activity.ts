@@ -6,7 +6,11 @@ import { listActivity } from '../services/activity/read';
 export function activityRoutes(api: Api, context: Context) {
   api.get('/activity', {
     config: { permission: 'activity.view' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(activityEntrySchema) } },
+    schema: {
+      summary: 'List who changed what, newest first',
+      querystring: pageQuery,
+      response: { 200: pageOf(activityEntrySchema) },
+    },
     handler: ({ member, query }) => listActivity(context, member, query),
   });
 }

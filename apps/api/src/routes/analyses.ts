@@ -16,25 +16,40 @@ import { analyseForm } from '../services/analyses/run';
 export function analysisRoutes(api: Api, context: Context) {
   api.post('/forms/:id/analyse', {
     config: { permission: 'feedback.view' },
-    schema: { params: idParams, body: analyseInput, response: { 200: feedbackAnalysisSchema } },
+    schema: {
+      summary: "Analyse a form's responses in a period",
+      params: idParams,
+      body: analyseInput,
+      response: { 200: feedbackAnalysisSchema },
+    },
     handler: ({ member, params, body }) => analyseForm(context, member, params.id, body),
   });
 
   api.get('/analyses', {
     config: { permission: 'feedback.view' },
-    schema: { querystring: analysesQuery, response: { 200: pageOf(feedbackAnalysisSchema) } },
+    schema: {
+      summary: 'List past analyses',
+      querystring: analysesQuery,
+      response: { 200: pageOf(feedbackAnalysisSchema) },
+    },
     handler: ({ member, query }) => listAnalyses(context, member, query),
   });
 
   api.get('/analyses/:id', {
     config: { permission: 'feedback.view' },
-    schema: { params: idParams, querystring: analysisReader, response: { 200: feedbackAnalysisSchema } },
+    schema: {
+      summary: 'Read an analysis',
+      params: idParams,
+      querystring: analysisReader,
+      response: { 200: feedbackAnalysisSchema },
+    },
     handler: ({ member, params, query }) => readAnalysis(context.database, member, params.id, query),
   });
 
   api.get('/analyses/:id/responses', {
     config: { permission: 'feedback.view' },
     schema: {
+      summary: 'List the responses behind one theme of an analysis',
       params: idParams,
       querystring: themeResponsesQuery,
       response: { 200: pageOf(feedbackResponseSchema) },

@@ -17,25 +17,33 @@ import { endSession, refreshSession } from '../services/auth/sessions';
 export function authRoutes(api: Api, context: Context) {
   api.post('/auth/login', {
     config: { permission: 'public' },
-    schema: { body: loginInput, response: { 200: signedInSchema } },
+    schema: { summary: 'Sign in', body: loginInput, response: { 200: signedInSchema } },
     handler: ({ body, ip }) => logIn(context, body, ip),
   });
 
   api.post('/auth/accept-invite', {
     config: { permission: 'public' },
-    schema: { body: acceptInvitationInput, response: { 200: signedInSchema } },
+    schema: {
+      summary: 'Accept an invitation with its mailed code, and sign in',
+      body: acceptInvitationInput,
+      response: { 200: signedInSchema },
+    },
     handler: ({ body, ip }) => acceptInvitation(context, body, ip),
   });
 
   api.post('/auth/refresh', {
     config: { permission: 'public' },
-    schema: { body: refreshTokenInput, response: { 200: tokensSchema } },
+    schema: {
+      summary: 'Swap a refresh token for a new pair of tokens',
+      body: refreshTokenInput,
+      response: { 200: tokensSchema },
+    },
     handler: ({ body }) => refreshSession(context, body.refreshToken),
   });
 
   api.post('/auth/logout', {
     config: { permission: 'public' },
-    schema: { body: refreshTokenInput, response: { 204: noContent } },
+    schema: { summary: 'End a session', body: refreshTokenInput, response: { 204: noContent } },
     handler: async ({ body }, reply) => {
       await endSession(context, body.refreshToken);
       return reply.code(204).send();
@@ -44,7 +52,10 @@ export function authRoutes(api: Api, context: Context) {
 
   api.get('/me', {
     config: { permission: 'account.manage' },
-    schema: { response: { 200: membershipSchema } },
+    schema: {
+      summary: 'Read the signed-in member, their business and their branches',
+      response: { 200: membershipSchema },
+    },
     handler: ({ member }) => readMembership(context, member),
   });
 }

@@ -31,43 +31,64 @@ import { previewPush, sendPush } from '../services/pushes/send';
 export function campaignRoutes(api: Api, context: Context) {
   api.get('/campaigns', {
     config: { permission: 'campaigns.manage' },
-    schema: { querystring: campaignsQuery, response: { 200: pageOf(campaignSchema) } },
+    schema: {
+      summary: 'List campaigns',
+      querystring: campaignsQuery,
+      response: { 200: pageOf(campaignSchema) },
+    },
     handler: ({ member, query }) => listCampaigns(context, member, query),
   });
 
   api.post('/campaigns', {
     config: { permission: 'campaigns.manage' },
-    schema: { body: createCampaignInput, response: { 200: campaignSchema } },
+    schema: { summary: 'Add a campaign', body: createCampaignInput, response: { 200: campaignSchema } },
     handler: ({ member, body }) => createCampaign(context, member, body),
   });
 
   api.get('/campaigns/reach', {
     config: { permission: 'campaigns.manage' },
-    schema: { querystring: reachQuery, response: { 200: reachSchema } },
+    schema: {
+      summary: 'Count the customers and push recipients in an audience',
+      querystring: reachQuery,
+      response: { 200: reachSchema },
+    },
     handler: ({ member, query }) => measureReach(context, member, query),
   });
 
   api.get('/campaigns/discount', {
     config: { permission: 'orders.serve' },
-    schema: { querystring: discountQuery, response: { 200: currentDiscountSchema } },
+    schema: {
+      summary: 'Read the discount that an order would get',
+      querystring: discountQuery,
+      response: { 200: currentDiscountSchema },
+    },
     handler: ({ member, query }) => readCurrentDiscount(context, member, query),
   });
 
   api.get('/campaigns/:id', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, response: { 200: campaignSchema } },
+    schema: { summary: 'Read a campaign', params: idParams, response: { 200: campaignSchema } },
     handler: ({ member, params }) => readCampaign(context, member, params.id),
   });
 
   api.patch('/campaigns/:id', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, body: updateCampaignInput, response: { 200: campaignSchema } },
+    schema: {
+      summary: 'Change, publish or end a campaign',
+      params: idParams,
+      body: updateCampaignInput,
+      response: { 200: campaignSchema },
+    },
     handler: ({ member, params, body }) => updateCampaign(context, member, params.id, body),
   });
 
   api.delete('/campaigns/:id', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, response: { 204: noContent } },
+    schema: {
+      summary: 'Delete a campaign that no customer can have seen',
+      params: idParams,
+      response: { 204: noContent },
+    },
     async handler({ member, params }, reply) {
       await deleteCampaign(context, member, params.id);
       return reply.code(204).send();
@@ -76,19 +97,28 @@ export function campaignRoutes(api: Api, context: Context) {
 
   api.get('/campaigns/:id/results', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, response: { 200: campaignResultsSchema } },
+    schema: {
+      summary: "Read a campaign's deliveries, visits, bonuses and discounts",
+      params: idParams,
+      response: { 200: campaignResultsSchema },
+    },
     handler: ({ member, params }) => readResults(context, member, params.id),
   });
 
   api.get('/campaigns/:id/push-preview', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, response: { 200: pushPreviewSchema } },
+    schema: {
+      summary: 'Read what a push would say, and to how many',
+      params: idParams,
+      response: { 200: pushPreviewSchema },
+    },
     handler: ({ member, params }) => previewPush(context, member, params.id),
   });
 
   api.post('/campaigns/:id/push', {
     config: { permission: 'campaigns.manage' },
     schema: {
+      summary: "Send a campaign's one push; the body may be left out",
       params: idParams,
       headers: requiredKeyHeaders,
       body: pushInput,
@@ -100,7 +130,12 @@ export function campaignRoutes(api: Api, context: Context) {
 
   api.get('/campaigns/:id/deliveries', {
     config: { permission: 'campaigns.manage' },
-    schema: { params: idParams, querystring: pageQuery, response: { 200: pageOf(deliverySchema) } },
+    schema: {
+      summary: "List a push's deliveries",
+      params: idParams,
+      querystring: pageQuery,
+      response: { 200: pageOf(deliverySchema) },
+    },
     handler: ({ member, params, query }) => listDeliveries(context, member, params.id, query),
   });
 }

@@ -5,8 +5,9 @@ import { streamExport } from '../services/exports/stream';
 
 export function exportRoutes(api: Api, context: Context) {
   api.get('/exports/:kind', {
-    config: { permission: 'exports.run' },
+    config: { permission: 'exports.run', answersWith: 'text/csv' },
     schema: {
+      summary: 'Download one kind of data as a spreadsheet',
       description: 'Streams CSV in UTF-8 with a byte-order mark.',
       params: exportParams,
       querystring: exportQuery,

@@ -19,43 +19,68 @@ import { createGroup, deleteGroup, findOrCreateGroup, updateGroup } from '../ser
 export function groupRoutes(api: Api, context: Context) {
   api.get('/groups', {
     config: { permission: 'groups.manage' },
-    schema: { querystring: pageQuery, response: { 200: pageOf(listedGroupSchema) } },
+    schema: {
+      summary: 'List customer groups',
+      querystring: pageQuery,
+      response: { 200: pageOf(listedGroupSchema) },
+    },
     handler: ({ member, query }) => listGroups(context, member, query),
   });
 
   api.post('/groups', {
     config: { permission: 'groups.manage' },
-    schema: { body: createGroupInput, response: { 200: listedGroupSchema } },
+    schema: {
+      summary: 'Add a group, by rule or by picked customers',
+      body: createGroupInput,
+      response: { 200: listedGroupSchema },
+    },
     handler: ({ member, body }) => createGroup(context, member, body),
   });
 
   api.post('/groups/find-or-create', {
     config: { permission: 'groups.manage' },
-    schema: { body: ruleGroupInput, response: { 200: listedGroupSchema } },
+    schema: {
+      summary: 'Find the group with this rule, or add it',
+      body: ruleGroupInput,
+      response: { 200: listedGroupSchema },
+    },
     handler: ({ member, body }) => findOrCreateGroup(context, member, body),
   });
 
   api.get('/groups/preview', {
     config: { permission: 'groups.manage' },
-    schema: { querystring: groupRuleQuery, response: { 200: groupMembersSchema } },
+    schema: {
+      summary: 'Count the customers who match a rule',
+      querystring: groupRuleQuery,
+      response: { 200: groupMembersSchema },
+    },
     handler: ({ member, query }) => previewRule(context, member, query),
   });
 
   api.get('/groups/:id', {
     config: { permission: 'groups.manage' },
-    schema: { params: idParams, response: { 200: groupSchema } },
+    schema: { summary: 'Read a group with its members', params: idParams, response: { 200: groupSchema } },
     handler: ({ member, params }) => readGroup(context, member, params.id),
   });
 
   api.patch('/groups/:id', {
     config: { permission: 'groups.manage' },
-    schema: { params: idParams, body: updateGroupInput, response: { 200: listedGroupSchema } },
+    schema: {
+      summary: 'Change a group',
+      params: idParams,
+      body: updateGroupInput,
+      response: { 200: listedGroupSchema },
+    },
     handler: ({ member, params, body }) => updateGroup(context, member, params.id, body),
   });
 
   api.delete('/groups/:id', {
     config: { permission: 'groups.manage' },
-    schema: { params: idParams, response: { 204: noContent } },
+    schema: {
+      summary: 'Delete a group that no campaign uses',
+      params: idParams,
+      response: { 204: noContent },
+    },
     async handler({ member, params }, reply) {
       await deleteGroup(context, member, params.id);
       return reply.code(204).send();

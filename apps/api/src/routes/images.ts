@@ -10,8 +10,9 @@ const sendImage = (reply: FastifyReply, image: Buffer) =>
 
 export function imageRoutes(api: Api, context: Context) {
   api.post('/images', {
-    config: { permission: 'images.upload' },
+    config: { permission: 'images.upload', uploadFields: {} },
     schema: {
+      summary: 'Upload a picture',
       description: 'Takes a JPEG or PNG of at most 5 MB as the multipart field `file`.',
       response: { 200: uploadedImageSchema },
     },
@@ -22,14 +23,14 @@ export function imageRoutes(api: Api, context: Context) {
   });
 
   api.get('/images/:id', {
-    config: { permission: 'public' },
-    schema: { params: idParams },
+    config: { permission: 'public', answersWith: 'image/webp' },
+    schema: { summary: 'Download a picture', params: idParams },
     handler: async ({ params }, reply) => sendImage(reply, await readImage(context, params.id, 'display')),
   });
 
   api.get('/images/:id/thumbnail', {
-    config: { permission: 'public' },
-    schema: { params: idParams },
+    config: { permission: 'public', answersWith: 'image/webp' },
+    schema: { summary: "Download a picture's thumbnail", params: idParams },
     handler: async ({ params }, reply) => sendImage(reply, await readImage(context, params.id, 'thumbnail')),
   });
 }

@@ -30,14 +30,20 @@ async function readImport(request: FastifyRequest) {
 
 export function importRoutes(api: Api, context: Context) {
   api.post('/imports/:kind/columns', {
-    config: { permission: 'imports.run' },
-    schema: { description: takesFile, params: importParams, response: { 200: importColumnsSchema } },
+    config: { permission: 'imports.run', uploadFields: {} },
+    schema: {
+      summary: "Read a file's columns, and which fields they seem to hold",
+      description: takesFile,
+      params: importParams,
+      response: { 200: importColumnsSchema },
+    },
     handler: async (request) => describeColumns(request.params.kind, await readImport(request)),
   });
 
   api.post('/imports/menu', {
-    config: { permission: 'imports.run' },
+    config: { permission: 'imports.run', uploadFields: importOptions.shape },
     schema: {
+      summary: 'Import a menu',
       description: `${takesFile} ${takesOptions}`,
       headers: optionalKeyHeaders,
       response: { 200: importResultSchema },
@@ -47,8 +53,9 @@ export function importRoutes(api: Api, context: Context) {
   });
 
   api.post('/imports/customers', {
-    config: { permission: 'imports.run' },
+    config: { permission: 'imports.run', uploadFields: importOptions.shape },
     schema: {
+      summary: 'Import customers and their opening stamps',
       description: `${takesFile} ${takesOptions} ${takesProgram}`,
       headers: optionalKeyHeaders,
       response: { 200: importResultSchema },

@@ -9,14 +9,14 @@ const sendPage = (reply: FastifyReply, page: string) =>
 
 export function mailedLinkRoutes(api: Api) {
   api.get('/invite/:code', {
-    config: { permission: 'public' },
-    schema: { params: mailedCodeParams },
+    config: { permission: 'public', answersWith: 'text/html' },
+    schema: { summary: 'Show the page that hands an invitation to the app', params: mailedCodeParams },
     handler: ({ params }, reply) => sendPage(reply, invitationPage(params.code)),
   });
 
   api.get('/reset-password/:code', {
-    config: { permission: 'public' },
-    schema: { params: mailedCodeParams },
+    config: { permission: 'public', answersWith: 'text/html' },
+    schema: { summary: 'Show the page that hands a reset code to the app', params: mailedCodeParams },
     handler: ({ params }, reply) => sendPage(reply, passwordResetPage(params.code)),
   });
 }

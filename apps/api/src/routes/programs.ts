@@ -17,31 +17,49 @@ import { measureTargetImpact } from '../services/programs/target';
 export function programRoutes(api: Api, context: Context) {
   api.get('/programs', {
     config: { permission: 'programs.view' },
-    schema: { querystring: programsQuery, response: { 200: pageOf(programSchema) } },
+    schema: {
+      summary: 'List loyalty programmes',
+      querystring: programsQuery,
+      response: { 200: pageOf(programSchema) },
+    },
     handler: ({ member, query }) => listPrograms(context, member, query),
   });
 
   api.post('/programs', {
     config: { permission: 'programs.manage' },
-    schema: { body: createProgramInput, response: { 200: programSchema } },
+    schema: {
+      summary: 'Add a loyalty programme',
+      body: createProgramInput,
+      response: { 200: programSchema },
+    },
     handler: ({ member, body }) => createProgram(context, member, body),
   });
 
   api.get('/programs/:id', {
     config: { permission: 'programs.view' },
-    schema: { params: idParams, response: { 200: programSchema } },
+    schema: { summary: 'Read a loyalty programme', params: idParams, response: { 200: programSchema } },
     handler: ({ member, params }) => readProgram(context.database, member, params.id),
   });
 
   api.patch('/programs/:id', {
     config: { permission: 'programs.manage' },
-    schema: { params: idParams, body: updateProgramInput, response: { 200: programSchema } },
+    schema: {
+      summary: 'Change or archive a loyalty programme',
+      params: idParams,
+      body: updateProgramInput,
+      response: { 200: programSchema },
+    },
     handler: ({ member, params, body }) => updateProgram(context, member, params.id, body),
   });
 
   api.get('/programs/:id/target-impact', {
     config: { permission: 'programs.manage' },
-    schema: { params: idParams, querystring: targetImpactQuery, response: { 200: targetImpactSchema } },
+    schema: {
+      summary: 'Count the rewards that a lower target would issue',
+      params: idParams,
+      querystring: targetImpactQuery,
+      response: { 200: targetImpactSchema },
+    },
     handler: ({ member, params, query }) =>
       measureTargetImpact(context, member, params.id, query.stampsRequired),
   });

@@ -13,13 +13,21 @@ import { summariseResponses } from '../services/responses/summary';
 export function responseRoutes(api: Api, context: Context) {
   api.get('/responses', {
     config: { permission: 'feedback.view' },
-    schema: { querystring: responsesQuery, response: { 200: pageOf(feedbackResponseSchema) } },
+    schema: {
+      summary: 'List feedback responses',
+      querystring: responsesQuery,
+      response: { 200: pageOf(feedbackResponseSchema) },
+    },
     handler: ({ member, query }) => listResponses(context, member, query),
   });
 
   api.get('/responses/summary', {
     config: { permission: 'feedback.view' },
-    schema: { querystring: responseFilters, response: { 200: responseSummarySchema } },
+    schema: {
+      summary: 'Read average ratings and vote counts',
+      querystring: responseFilters,
+      response: { 200: responseSummarySchema },
+    },
     handler: ({ member, query }) => summariseResponses(context, member, query),
   });
 }

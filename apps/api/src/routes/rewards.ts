@@ -16,13 +16,18 @@ import { redeemReward, undoRedemption } from '../services/rewards/redeem';
 export function rewardRoutes(api: Api, context: Context) {
   api.get('/rewards', {
     config: { permission: 'cards.serve' },
-    schema: { querystring: rewardsQuery, response: { 200: pageOf(listedRewardSchema) } },
+    schema: {
+      summary: 'List rewards',
+      querystring: rewardsQuery,
+      response: { 200: pageOf(listedRewardSchema) },
+    },
     handler: ({ member, query }) => listRewards(context, member, query),
   });
 
   api.post('/rewards/:id/redeem', {
     config: { permission: 'cards.serve' },
     schema: {
+      summary: 'Redeem a reward',
       params: idParams,
       headers: requiredKeyHeaders,
       body: atBranch,
@@ -34,7 +39,7 @@ export function rewardRoutes(api: Api, context: Context) {
 
   api.post('/rewards/:id/undo', {
     config: { permission: 'cards.serve' },
-    schema: { params: idParams, response: { 200: cardSchema } },
+    schema: { summary: 'Undo a redemption', params: idParams, response: { 200: cardSchema } },
     handler: ({ member, params }) => undoRedemption(context, member, params.id),
   });
 }

@@ -7,6 +7,7 @@ export function subscriptionRoutes(api: Api, context: Context) {
   api.get('/subscription', {
     config: { permission: 'subscription.view' },
     schema: {
+      summary: 'Read the subscription',
       description: 'Answers 404 until billing has mirrored a subscription.',
       response: { 200: subscriptionSchema },
     },

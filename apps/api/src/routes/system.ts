@@ -6,13 +6,16 @@ import { checkHealth } from '../services/health/check';
 export function systemRoutes(api: Api, context: Context) {
   api.get('/health', {
     config: { permission: 'public' },
-    schema: { response: { 200: z.object({ status: z.string() }) } },
+    schema: {
+      summary: 'Check that the server and its database answer',
+      response: { 200: z.object({ status: z.string() }) },
+    },
     handler: () => checkHealth(context),
   });
 
   api.get('/openapi.json', {
     config: { permission: 'public' },
-    schema: { hide: true },
+    schema: { summary: 'Read this document' },
     handler: async () => api.swagger(),
   });
 }

@@ -23,13 +23,26 @@ const limiterFor = (context: Context, { attempts, minutes }: Allowance) =>
 
 const storedKey = (allowance: Allowance) => digest(JSON.stringify(allowance.key));
 
+/** For `.catch`: a limiter rejects with its count when the allowance is spent. */
+export function refuseIfSpent(outcome: unknown): never {
+  if (!(outcome instanceof RateLimiterRes)) throw outcome;
+  const seconds = Math.max(1, Math.ceil(outcome.msBeforeNext / 1000));
+  throw new Refusal('too_many_attempts', { details: { minutes: Math.ceil(seconds / 60), seconds } });
+}
+
 export async function spendAttempt(context: Context, allowance: Allowance) {
-  try {
-    await limiterFor(context, allowance).consume(storedKey(allowance));
-  } catch (outcome) {
-    if (!(outcome instanceof RateLimiterRes)) throw outcome;
-    throw new Refusal('too_many_attempts', {
-      details: { minutes: Math.ceil(outcome.msBeforeNext / 60_000) },
+  await limiterFor(context, allowance).consume(storedKey(allowance)).catch(refuseIfSpent);
+}
+
+const refund = (context: Context, allowances: Allowance[]) =>
+  Promise.all(allowances.map((allowance) => limiterFor(context, allowance).reward(storedKey(allowance))));
+
+/** An attempt that is turned away is never made, so it costs nothing. */
+async function spendFromEach(context: Context, allowances: Allowance[]) {
+  for (const [position, allowance] of allowances.entries()) {
+    await spendAttempt(context, allowance).catch(async (error: unknown) => {
+      if (error instanceof Refusal) await refund(context, allowances.slice(0, position + 1));
+      throw error;
     });
   }
 }
@@ -40,10 +53,8 @@ export async function limitFailures<Result>(
   allowances: Allowance[],
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  for (const allowance of allowances) await spendAttempt(context, allowance);
+  await spendFromEach(context, allowances);
   const result = await attempt();
-  await Promise.all(
-    allowances.map((allowance) => limiterFor(context, allowance).reward(storedKey(allowance))),
-  );
+  await refund(context, allowances);
   return result;
 }

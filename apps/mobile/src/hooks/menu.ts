@@ -12,6 +12,7 @@ import { queryClient } from '../lib/api/query-client';
 import { keepRecord, useAction, useRecord } from './requests';
 
 const categoriesPath = '/menu/categories';
+const categoryOrderPath = `${categoriesPath}/order`;
 const productPath = (id: string) => `/menu/products/${id}`;
 
 /** Shows a changed product at once, since a long menu takes a moment to read again. */
@@ -29,7 +30,7 @@ function keepProduct(product: Product) {
 /** Without a branch, the products of all the member's branches. */
 export const useMenu = (branchId?: string) => useRecord<Menu>('/menu', { params: { branchId } });
 
-export const useCategories = () => useRecord<Page<MenuCategory>>(categoriesPath);
+export const useCategories = () => useRecord<Page<MenuCategory>>(categoryOrderPath);
 
 export const useCategory = (id: string) => useRecord<MenuCategory>(`${categoriesPath}/${id}`);
 
@@ -44,9 +45,9 @@ export function useSaveCategory(id?: string) {
 export function useReorderCategories() {
   async function reorder(categories: MenuCategory[]) {
     const categoryIds = categories.map((category) => category.id);
-    keepRecord(categoriesPath, await api.post(`${categoriesPath}/order`, { categoryIds }));
+    keepRecord(categoryOrderPath, await api.post(categoryOrderPath, { categoryIds }));
   }
-  return useAction(reorder, { spares: () => categoriesPath });
+  return useAction(reorder, { spares: () => categoryOrderPath });
 }
 
 /** Products go with the category only if the person was told that it has some. */

@@ -1,13 +1,17 @@
-import { branchSummarySchema, businessParams, pageOf } from '@mohur/contract';
+import { branchSummarySchema, businessParams, pageOf, pageQuery } from '@mohur/contract';
+import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { listActiveBranches } from '../../services/branches/read';
 
-export function platformBranchRoutes(api: Api) {
+export function platformBranchRoutes(api: Api, context: Context) {
   api.get('/branches', {
     config: { permission: 'platform' },
-    schema: { params: businessParams, response: { 200: pageOf(branchSummarySchema) } },
-    handler: async ({ platform }) => ({
-      items: platform.allBranches.filter((branch) => branch.active),
-      nextCursor: null,
-    }),
+    schema: {
+      summary: "List a business's active branches",
+      params: businessParams,
+      querystring: pageQuery,
+      response: { 200: pageOf(branchSummarySchema) },
+    },
+    handler: ({ platform, query }) => listActiveBranches(context, platform, query),
   });
 }

@@ -15,13 +15,23 @@ import { listWallet } from '../../services/cards/read';
 export function platformCardRoutes(api: Api, context: Context) {
   api.post('/cards', {
     config: { permission: 'platform' },
-    schema: { params: businessParams, body: platformCardInput, response: { 200: joinedCardSchema } },
+    schema: {
+      summary: 'Give a customer a card, or find the one that they have',
+      params: businessParams,
+      body: platformCardInput,
+      response: { 200: joinedCardSchema },
+    },
     handler: ({ platform, body }) => joinFromPlatform(context, platform, body),
   });
 
   api.get('/customers/:customerId/cards', {
     config: { permission: 'platform' },
-    schema: { params: customerParams, querystring: pageQuery, response: { 200: pageOf(cardSchema) } },
+    schema: {
+      summary: "List a customer's cards",
+      params: customerParams,
+      querystring: pageQuery,
+      response: { 200: pageOf(cardSchema) },
+    },
     handler: ({ platform, params, query }) => listWallet(context, platform, params.customerId, query),
   });
 }

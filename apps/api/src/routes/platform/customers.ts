@@ -14,6 +14,7 @@ export function platformCustomerRoutes(api: Api, context: Context) {
   api.post('/customers', {
     config: { permission: 'platform' },
     schema: {
+      summary: 'Add a customer, or update them by `externalId`',
       params: businessParams,
       body: platformCustomerInput,
       response: { 200: platformCustomerSchema },
@@ -23,7 +24,11 @@ export function platformCustomerRoutes(api: Api, context: Context) {
 
   api.delete('/customers/:customerId', {
     config: { permission: 'platform', whileInactive: true },
-    schema: { params: customerParams, response: { 204: noContent } },
+    schema: {
+      summary: 'Erase a customer, and keep the counts',
+      params: customerParams,
+      response: { 204: noContent },
+    },
     handler: async ({ platform, params }, reply) => {
       await eraseCustomer(context, platform, params.customerId);
       return reply.code(204).send();

@@ -17,7 +17,7 @@ export function platformRoutes(api: Api, context: Context) {
   api.register(
     async (scope: Api) => {
       actForBusiness(scope, context);
-      platformBranchRoutes(scope);
+      platformBranchRoutes(scope, context);
       platformCardRoutes(scope, context);
       platformCustomerRoutes(scope, context);
       platformOrderRoutes(scope, context);

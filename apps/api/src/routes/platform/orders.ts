@@ -17,6 +17,7 @@ export function platformOrderRoutes(api: Api, context: Context) {
   api.post('/orders', {
     config: { permission: 'platform' },
     schema: {
+      summary: 'Place an online order',
       params: businessParams,
       headers: optionalKeyHeaders,
       body: platformOrderInput,
@@ -27,13 +28,22 @@ export function platformOrderRoutes(api: Api, context: Context) {
 
   api.get('/customers/:customerId/orders', {
     config: { permission: 'platform' },
-    schema: { params: customerParams, querystring: pageQuery, response: { 200: pageOf(listedOrderSchema) } },
+    schema: {
+      summary: "List a customer's orders",
+      params: customerParams,
+      querystring: pageQuery,
+      response: { 200: pageOf(listedOrderSchema) },
+    },
     handler: ({ platform, params, query }) => listCustomerOrders(context, platform, params.customerId, query),
   });
 
   api.get('/customers/:customerId/orders/:orderId', {
     config: { permission: 'platform' },
-    schema: { params: customerOrderParams, response: { 200: listedOrderSchema } },
+    schema: {
+      summary: "Read one of a customer's orders",
+      params: customerOrderParams,
+      response: { 200: listedOrderSchema },
+    },
     handler: ({ platform, params }) => readCustomerOrder(context, platform, params),
   });
 }

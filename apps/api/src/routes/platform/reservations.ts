@@ -19,6 +19,7 @@ export function platformReservationRoutes(api: Api, context: Context) {
   api.post('/reservations', {
     config: { permission: 'platform' },
     schema: {
+      summary: 'Request a reservation',
       params: businessParams,
       headers: optionalKeyHeaders,
       body: platformReservationInput,
@@ -31,6 +32,7 @@ export function platformReservationRoutes(api: Api, context: Context) {
   api.get('/customers/:customerId/reservations', {
     config: { permission: 'platform' },
     schema: {
+      summary: "List a customer's reservations",
       params: customerParams,
       querystring: pageQuery,
       response: { 200: pageOf(platformReservationSchema) },
@@ -42,6 +44,7 @@ export function platformReservationRoutes(api: Api, context: Context) {
   api.post('/reservations/:reservationId/cancel', {
     config: { permission: 'platform' },
     schema: {
+      summary: "Cancel a customer's reservation",
       params: platformReservationParams,
       body: cancelReservationInput,
       response: { 200: platformReservationSchema },

@@ -6,7 +6,12 @@ import { readStorefront } from '../../services/storefront/read';
 export function platformStorefrontRoutes(api: Api, context: Context) {
   api.get('/storefront', {
     config: { permission: 'platform' },
-    schema: { params: businessParams, querystring: atBranch, response: { 200: storefrontSchema } },
+    schema: {
+      summary: 'Read what customers may see of a branch',
+      params: businessParams,
+      querystring: atBranch,
+      response: { 200: storefrontSchema },
+    },
     handler: ({ platform, query }) => readStorefront(context, platform, query.branchId),
   });
 }

@@ -6,7 +6,12 @@ import { mirrorSubscription } from '../../services/subscription/mirror';
 export function platformSubscriptionRoutes(api: Api, context: Context) {
   api.put('/subscription', {
     config: { permission: 'platform', whileInactive: true },
-    schema: { params: businessParams, body: subscriptionInput, response: { 200: subscriptionSchema } },
+    schema: {
+      summary: 'Mirror the subscription from billing',
+      params: businessParams,
+      body: subscriptionInput,
+      response: { 200: subscriptionSchema },
+    },
     handler: ({ platform, body }) => mirrorSubscription(context, platform, body),
   });
 }

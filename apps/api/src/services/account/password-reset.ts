@@ -8,6 +8,7 @@ import { digest, randomCode } from '../../support/secrets';
 import { limitFailures, spendAttempt } from '../../support/throttle';
 import { addTime } from '../../support/time';
 import { startSession } from '../auth/sessions';
+import { reinviteFirstOwner } from '../business/first-owner';
 import { replacePassword } from './password';
 
 /** Only the job looks the address up, so neither the answer nor its timing tells who has an account. */
@@ -25,7 +26,7 @@ export async function mailPasswordReset(context: Context, { email }: { email: st
     .where('staff.email', '=', email)
     .where('staff.status', '=', 'active')
     .executeTakeFirst();
-  if (!account) return;
+  if (!account) return reinviteFirstOwner(context, email);
 
   const code = randomCode(mailedCodeLength);
   const reset = { codeHash: digest(code), expiresAt: addTime(context.clock(), { hours: 1 }) };
@@ -58,7 +59,7 @@ export async function resetPassword(
   input: ResetPasswordInput,
   address: string,
 ): Promise<SignedIn> {
-  const allowance = { key: ['reset-password', address], attempts: 50, minutes: 15 };
+  const allowance = { key: ['reset-password', address], attempts: 200, minutes: 15 };
   const staffId = await limitFailures(context, [allowance], () => spendResetCode(context, input));
   return startSession(context, staffId);
 }

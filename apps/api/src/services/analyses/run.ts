@@ -10,6 +10,7 @@ import type { Context } from '../../context';
 import { toJson } from '../../database/expressions';
 import type { Member } from '../../support/access';
 import { Refusal } from '../../support/refusal';
+import { spendAttempt } from '../../support/throttle';
 import { addTime } from '../../support/time';
 import { readForm } from '../forms/read';
 import { branchesInView, fromResponses, type ResponseSet } from '../responses/read';
@@ -78,6 +79,7 @@ export async function analyseForm(
     throw new Refusal('too_few_responses', { details });
   }
 
+  await spendAttempt(context, { key: ['analyses', member.businessId], attempts: 600, minutes: 60 });
   const figures = { periodDays, ...counts };
   const wording = readerWording(member, { language });
   const findings = await analyseComments(context, responsesWithin(periodDays), figures, wording);

@@ -38,7 +38,7 @@ export async function acceptInvitation(
   input: AcceptInvitationInput,
   address: string,
 ): Promise<SignedIn> {
-  const allowance = { key: ['invitation', address], attempts: 50, minutes: 15 };
+  const allowance = { key: ['invitation', address], attempts: 200, minutes: 15 };
   const member = await limitFailures(context, [allowance], () => activateInvited(context, input));
   return startSession(context, member.id);
 }

@@ -4,7 +4,12 @@ import type { Context } from '../../context';
 import { Refusal } from '../../support/refusal';
 import { limitFailures, type Allowance } from '../../support/throttle';
 import { isRightPassword } from './passwords';
-import { startSession } from './sessions';
+import { endSession, startSession } from './sessions';
+
+interface Account {
+  id: string;
+  passwordHash: string | null;
+}
 
 // The narrowest comes first, so one person's typos stop there and spare the café's shared address.
 const loginAllowances = (email: string, address: string): Allowance[] => [
@@ -13,7 +18,7 @@ const loginAllowances = (email: string, address: string): Allowance[] => [
   { key: ['login', email], attempts: 50, minutes: 15 },
 ];
 
-async function identify(context: Context, { email, password }: LoginInput): Promise<string> {
+async function identify(context: Context, { email, password }: LoginInput): Promise<Account> {
   // Someone who has changed employers has a revoked row beside their active one.
   const account = await context.database
     .selectFrom('staff')
@@ -25,12 +30,27 @@ async function identify(context: Context, { email, password }: LoginInput): Prom
     .executeTakeFirst();
   const isRight = await isRightPassword(account?.passwordHash, password);
   if (!account || !isRight) throw new Refusal('wrong_credentials');
-  return account.id;
+  return account;
+}
+
+/** The lock waits for a new password or a revocation that is being saved right now. */
+async function isUnchanged(context: Context, { id, passwordHash }: Account): Promise<boolean> {
+  const present = await context.database
+    .selectFrom('staff')
+    .select(['passwordHash', 'status'])
+    .where('id', '=', id)
+    .forShare()
+    .executeTakeFirstOrThrow();
+  return present.passwordHash === passwordHash && present.status === 'active';
 }
 
 export async function logIn(context: Context, input: LoginInput, address: string): Promise<SignedIn> {
-  const staffId = await limitFailures(context, loginAllowances(input.email, address), () =>
+  const account = await limitFailures(context, loginAllowances(input.email, address), () =>
     identify(context, input),
   );
-  return startSession(context, staffId);
+  const signedIn = await startSession(context, account.id);
+  // A change made while the password was being checked has ended every session but this one.
+  if (await isUnchanged(context, account)) return signedIn;
+  await endSession(context, signedIn.refreshToken);
+  throw new Refusal('wrong_credentials');
 }

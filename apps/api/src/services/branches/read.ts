@@ -1,7 +1,7 @@
 import { isWithinPeriods, type Branch, type Instant, type Page, type PageQuery } from '@mohur/contract';
 import type { Context } from '../../context';
 import { anyOf } from '../../database/expressions';
-import { requireBranch, type Actor } from '../../support/access';
+import { ownBranches, requireBranch, type Actor } from '../../support/access';
 import { oldestFirst, readPage } from '../../support/paging';
 import { inZone } from '../../support/time';
 
@@ -28,4 +28,11 @@ export async function listBranches(context: Context, actor: Actor, query: PageQu
     .where('id', '=', anyOf(actor.branchIds));
   const page = await readPage(branches, query, oldestFirst('branches.createdAt'));
   return { ...page, items: page.items.map((branch) => presentBranch(branch, context.clock())) };
+}
+
+export function listActiveBranches(context: Context, actor: Actor, query: PageQuery): Promise<Page<Branch>> {
+  const branchIds = ownBranches(actor)
+    .filter((branch) => branch.active)
+    .map((branch) => branch.id);
+  return listBranches(context, { ...actor, branchIds }, query);
 }

@@ -6,14 +6,18 @@ import {
   type Instant,
   type UpdateCampaignInput,
 } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireEveryBranch, type Member } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import { fieldRefusal, notFound, Refusal } from '../../support/refusal';
 import { imageIdOf } from '../images/references';
 import { lockOwnCampaign, presentCampaign, requireCampaign } from './read';
 
 const fixedOnceStarted = ['type', 'startAt', 'audienceType', 'groupId'] as const;
+
+const isNotOver = (now: Instant) => sql`(ended_at is null and (published_at is null or end_at > ${now}))`;
 
 /** The lock keeps the group from being deleted before the campaign is saved. */
 async function holdGroup(transaction: Database, member: Member, groupId: string | null) {
@@ -85,6 +89,7 @@ export function createCampaign(
 ): Promise<Campaign> {
   return context.database.transaction().execute(async (transaction) => {
     const now = context.clock();
+    await requireRoomFor(transaction, member, 'campaigns', isNotOver(now));
     const columns = await toColumns(transaction, member, input);
     await holdGroup(transaction, member, columns.groupId);
 

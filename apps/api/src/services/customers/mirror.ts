@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import { takeTurn } from '../../database/locks';
 import type { Actor } from '../../support/access';
 import { requirePhone } from '../../support/phones';
-import { refusePhoneClash } from './correct';
+import { phoneTaken, refusePhoneClash } from './correct';
 import { customerColumns, fromCustomers } from './read';
 
 const mirroredColumns = [...customerColumns, 'externalId', 'pushOptOut'] as const;
@@ -38,8 +38,15 @@ export function mirrorCustomer(context: Context, actor: Actor, input: PlatformCu
         : transaction
             .insertInto('customers')
             .values({ ...fields, businessId: actor.businessId, createdAt: context.clock() })
+            // The counter may have enrolled the number since it was looked up.
+            .onConflict((conflict) =>
+              conflict
+                .constraint('customers_phone')
+                .doUpdateSet(fields)
+                .where('customers.externalId', 'is', null),
+            )
             .returning(mirroredColumns);
-      return write.executeTakeFirstOrThrow();
+      return write.executeTakeFirstOrThrow(phoneTaken);
     })
     .catch(refusePhoneClash);
 }

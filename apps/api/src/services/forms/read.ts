@@ -2,7 +2,7 @@ import type { ActiveForm, FeedbackForm, Page, PageQuery } from '@mohur/contract'
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
+import { newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 
 function selectForms(database: Database, actor: Actor) {
@@ -39,4 +39,12 @@ export function listForms(context: Context, actor: Actor, query: PageQuery): Pro
 
 export function listActiveForms(database: Database, actor: Actor): Promise<ActiveForm[]> {
   return selectForms(database, actor).where('active', '=', true).orderBy('createdAt').orderBy('id').execute();
+}
+
+export function pageActiveForms(context: Context, actor: Actor, query: PageQuery): Promise<Page<ActiveForm>> {
+  return readPage(
+    selectForms(context.database, actor).where('active', '=', true),
+    query,
+    oldestFirst('forms.createdAt'),
+  );
 }

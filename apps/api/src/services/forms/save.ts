@@ -6,6 +6,7 @@ import { toJson } from '../../database/expressions';
 import { onViolation } from '../../database/failures';
 import type { Tables } from '../../database/tables';
 import type { Member } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import { Refusal } from '../../support/refusal';
 import { everAsked, identifyQuestions, readVersions } from './questions';
 import { lockForm, readForm } from './read';
@@ -23,6 +24,7 @@ export function createForm(
   { questions, ...fields }: CreateFormInput,
 ): Promise<FeedbackForm> {
   return context.database.transaction().execute(async (transaction) => {
+    await requireRoomFor(transaction, member, 'forms');
     const created = await transaction
       .insertInto('forms')
       .values({ ...fields, businessId: member.businessId, createdAt: context.clock() })

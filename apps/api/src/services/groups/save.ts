@@ -6,15 +6,18 @@ import type {
   RuleGroupInput,
   UpdateGroupInput,
 } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, toJson } from '../../database/expressions';
 import { takeTurn } from '../../database/locks';
 import { requireBranch, requireEveryBranch, type Member } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import { fieldRefusal, notFound, Refusal } from '../../support/refusal';
 import { listStarters } from '../campaigns/audience';
 import { fromCustomers, isOwnCustomer } from '../customers/read';
 import { requireGroup, selectGroups } from './read';
+import { isPickedFor } from './rule';
 
 /** The rule that the input asks for: null for a picked group, and undefined when it doesn't say. */
 function chooseRule(member: Member, { rule, customerIds }: UpdateGroupInput): GroupRule | null | undefined {
@@ -46,8 +49,20 @@ async function replacePicks(transaction: Database, member: Member, groupId: stri
     .execute();
 }
 
+/** For a change that drops every pick, which a manager mustn't do to another branch's customers unseen. */
+async function requireEveryPick(transaction: Database, member: Member, groupId: string) {
+  const unseen = await fromCustomers(transaction, member)
+    .select('id')
+    .where(isPickedFor(groupId))
+    .where(sql<boolean>`not ${isOwnCustomer(member)}`)
+    .limit(1)
+    .executeTakeFirst();
+  if (unseen) throw new Refusal('branch_forbidden');
+}
+
 async function insertGroup(transaction: Database, member: Member, input: CreateGroupInput, now: Instant) {
   const rule = chooseRule(member, input);
+  await requireRoomFor(transaction, member, 'groups');
   const { id } = await transaction
     .insertInto('customerGroups')
     .values({ businessId: member.businessId, name: input.name, rule, createdAt: now })
@@ -102,6 +117,7 @@ export function updateGroup(
   return context.database.transaction().execute(async (transaction) => {
     const before = await lockOwnGroup(transaction, member, groupId);
     const rule = chooseRule(member, input);
+    if (rule) await requireEveryPick(transaction, member, groupId);
     if (rule !== undefined) await listStarters(transaction, member, before, context.clock());
 
     await transaction
@@ -119,6 +135,7 @@ export function deleteGroup(context: Context, member: Member, groupId: string): 
   return context.database.transaction().execute(async (transaction) => {
     const group = await lockOwnGroup(transaction, member, groupId);
     if (group.campaignCount > 0) throw new Refusal('group_in_use');
+    await requireEveryPick(transaction, member, groupId);
     await transaction.deleteFrom('customerGroups').where('id', '=', groupId).execute();
   });
 }

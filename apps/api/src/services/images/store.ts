@@ -2,6 +2,7 @@ import { mostImagePixels, thumbnailOf, type UploadedImage } from '@mohur/contrac
 import sharp from 'sharp';
 import type { Context } from '../../context';
 import type { Actor } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import { notFound, Refusal } from '../../support/refusal';
 import { spendAttempt } from '../../support/throttle';
 import { imageUrl } from './references';
@@ -32,18 +33,19 @@ export async function renderSizes(picture: Buffer) {
   return { display: await render(picture, 1400), thumbnail: await render(picture, 320) };
 }
 
-export async function storeImage(
-  context: Context,
-  { businessId }: Actor,
-  picture: Buffer,
-): Promise<UploadedImage> {
+export async function storeImage(context: Context, actor: Actor, picture: Buffer): Promise<UploadedImage> {
+  const { businessId } = actor;
   if (!isJpegOrPng(picture)) refuseAsUnreadable();
   await spendAttempt(context, { key: ['images', businessId], attempts: 600, minutes: 60 });
-  const { id } = await context.database
-    .insertInto('images')
-    .values({ ...(await renderSizes(picture)), businessId, createdAt: context.clock() })
-    .returning('id')
-    .executeTakeFirstOrThrow();
+  const sizes = await renderSizes(picture);
+  const { id } = await context.database.transaction().execute(async (transaction) => {
+    await requireRoomFor(transaction, actor, 'images');
+    return transaction
+      .insertInto('images')
+      .values({ ...sizes, businessId, createdAt: context.clock() })
+      .returning('id')
+      .executeTakeFirstOrThrow();
+  });
   const url = imageUrl(context, id);
   return { url, thumbnailUrl: thumbnailOf(url) };
 }

@@ -1,9 +1,10 @@
-import type { Instant, Menu, MenuCategory, Page, Product, ProductsQuery } from '@mohur/contract';
+import type { Instant, Menu, MenuCategory, Page, PageQuery, Product, ProductsQuery } from '@mohur/contract';
 import { sql, type InferResult, type NotNull } from 'kysely';
+import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireAnyBranch, requireBranch, type Actor } from '../../support/access';
-import { oldestFirst, readPage } from '../../support/paging';
+import { oldestFirst, readPage, type Ordering } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
 
@@ -89,7 +90,20 @@ export function readCategory(database: Database, actor: Actor, categoryId: strin
   return selectCategories(database, actor).where('id', '=', categoryId).executeTakeFirstOrThrow(notFound);
 }
 
-/** Always one page, because categories are few and are put in order as a whole. */
+const inMenuOrder: Ordering = {
+  ...oldestFirst('menuCategories.sortIndex'),
+  by: { column: 'menuCategories.sortIndex', holds: z.string().regex(/^\d{1,9}$/) },
+};
+
+export function pageCategories(
+  context: Context,
+  actor: Actor,
+  query: PageQuery,
+): Promise<Page<MenuCategory>> {
+  return readPage(selectCategories(context.database, actor), query, inMenuOrder);
+}
+
+/** All of them on one page, for putting them in order as a whole. */
 export async function listCategories(database: Database, actor: Actor): Promise<Page<MenuCategory>> {
   const items = await selectCategories(database, actor).orderBy('sortIndex').orderBy('id').execute();
   return { items, nextCursor: null };

@@ -2,6 +2,7 @@ import type { CreateProgramInput, Program, UpdateProgramInput } from '@mohur/con
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireEveryBranch, type Member } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import {
   branchChangesBetween,
   changesBetween,
@@ -38,6 +39,7 @@ export function createProgram(
   { branchIds, ...fields }: CreateProgramInput,
 ): Promise<Program> {
   return context.database.transaction().execute(async (transaction) => {
+    await requireRoomFor(transaction, member, 'programs');
     const now = context.clock();
     const { id } = await transaction
       .insertInto('programs')

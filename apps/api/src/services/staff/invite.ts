@@ -1,6 +1,8 @@
 import type { InviteMemberInput, TeamMember } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Member } from '../../support/access';
+import { requireRoomFor } from '../../support/limits';
 import { fieldRefusal, Refusal } from '../../support/refusal';
 import { spendAttempt } from '../../support/throttle';
 import { branchChangesBetween, recordActivity } from '../activity/record';
@@ -19,6 +21,7 @@ export async function inviteMember(
 ): Promise<TeamMember> {
   await countInvitationMail(context, owner);
   return changeTeam(context, owner, async (transaction, now) => {
+    await requireRoomFor(transaction, owner, 'members', sql`status <> 'revoked'`);
     const { id: staffId } = await transaction
       .insertInto('staff')
       .values({ businessId: owner.businessId, email, role: access.role, status: 'invited', createdAt: now })

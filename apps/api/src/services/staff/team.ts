@@ -5,22 +5,34 @@ import { takeTurn } from '../../database/locks';
 import { requireEveryBranch, type Member } from '../../support/access';
 import { Refusal } from '../../support/refusal';
 
+/** The member was read when the request began, and a colleague may have removed them since. */
+async function requireUnchangedRole(transaction: Database, member: Member) {
+  await transaction
+    .selectFrom('staff')
+    .select('id')
+    .where('id', '=', member.staffId)
+    .where('role', '=', member.role)
+    .where('status', '=', 'active')
+    .executeTakeFirstOrThrow(() => new Refusal('forbidden'));
+}
+
 /**
  * Every change to a team goes through here. They run one at a time, and one that leaves no active
  * owner is rolled back, so two owners can't remove each other at the same moment.
  */
 export function changeTeam<Result>(
   context: Context,
-  { businessId }: Member,
+  member: Member,
   change: (transaction: Database, now: Instant) => Promise<Result>,
 ): Promise<Result> {
   return context.database.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, 'team', businessId);
+    await takeTurn(transaction, 'team', member.businessId);
+    await requireUnchangedRole(transaction, member);
     const result = await change(transaction, context.clock());
     await transaction
       .selectFrom('staff')
       .select('id')
-      .where('businessId', '=', businessId)
+      .where('businessId', '=', member.businessId)
       .where('role', '=', 'owner')
       .where('status', '=', 'active')
       .executeTakeFirstOrThrow(() => new Refusal('last_owner'));

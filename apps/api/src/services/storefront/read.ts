@@ -1,4 +1,4 @@
-import { standingAt, type Menu, type Storefront } from '@mohur/contract';
+import { businessLimits, standingAt, type Menu, type Storefront } from '@mohur/contract';
 import type { Context } from '../../context';
 import { requireActiveBranch, type Actor } from '../../support/access';
 import { readBusiness } from '../business/read';
@@ -33,7 +33,7 @@ export async function readStorefront(context: Context, actor: Actor, branchId: s
         .executeTakeFirstOrThrow(),
       readOrdering(context.database, actor, branchId, context.clock()),
       readMenu(context, actor, branchId),
-      listPrograms(context, actor, { branchId, status: 'active', limit: 100 }),
+      listPrograms(context, actor, { branchId, status: 'active', limit: businessLimits.programs }),
       listPublicCampaigns(context, actor, branchId),
       listActiveForms(context.database, actor),
     ]);

@@ -5,6 +5,7 @@ import { commonErrors } from './common';
 import { feedbackErrors } from './feedback';
 import { groupErrors } from './groups';
 import { importErrors } from './imports';
+import { limitErrors } from './limits';
 import { loyaltyErrors } from './loyalty';
 import { menuErrors } from './menu';
 import { orderErrors } from './orders';
@@ -18,6 +19,7 @@ export const errors: Record<ErrorCode, string> = {
   ...feedbackErrors,
   ...groupErrors,
   ...importErrors,
+  ...limitErrors,
   ...loyaltyErrors,
   ...menuErrors,
   ...orderErrors,
