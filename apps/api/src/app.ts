@@ -4,6 +4,7 @@ import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { treatBlanksAsAbsent } from './http/blanks';
+import { refuseOutdatedApps } from './http/app-version';
 import { releaseConnectionsWhenDraining } from './http/draining';
 import { answerError, answerErrors } from './http/errors';
 import { guardRoutes } from './http/guard';
@@ -32,9 +33,12 @@ export function buildApp(context: Context, { trustedProxies, requestsPerMinute }
   releaseConnectionsWhenDraining(app);
   logRequests(app);
   app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
+  // A phone's HTTP cache would keep customers' details on disk after signing out. Pictures set their own.
+  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
   app.register(multipart);
   describeApi(app);
   app.register(async (api) => {
+    refuseOutdatedApps(api, context);
     guardRoutes(api, context);
     limitRequestRate(api, requestsPerMinute);
     registerRoutes(api.withTypeProvider(), context);

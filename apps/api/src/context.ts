@@ -19,6 +19,8 @@ export interface Context {
   feedbackModel?: FeedbackModel;
   /** Without one, a push is refused. */
   pushGateway?: PushGateway;
+  /** Without one, every version of the app is let in. */
+  minimumAppVersion?: string;
   platformApiKey: string;
   publicUrl: string;
 }

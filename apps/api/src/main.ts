@@ -36,6 +36,7 @@ const context: Context = {
   accessTokens: createAccessTokens(settings.JWT_SECRET),
   feedbackModel: connectFeedbackModel(),
   pushGateway: connectPushGateway(),
+  minimumAppVersion: settings.MINIMUM_APP_VERSION,
   platformApiKey: settings.PLATFORM_API_KEY,
   publicUrl: settings.PUBLIC_URL,
 };

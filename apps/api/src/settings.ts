@@ -1,3 +1,4 @@
+import { appVersion } from '@mohur/contract';
 import { z } from 'zod';
 
 const missing = { error: 'is not set' };
@@ -41,6 +42,7 @@ export const serverSettings = databaseSettings
       .refine(areProxies, 'must list addresses or ranges, such as 10.0.0.0/8,loopback')
       .default(trafficDefaults.trustedProxies),
     REQUESTS_PER_MINUTE: wholeNumber(1, 100_000_000).default(trafficDefaults.requestsPerMinute),
+    MINIMUM_APP_VERSION: appVersion.optional(),
     PUSH_GATEWAY_URL: address(/^https?:\/\/./, 'https://host/pushes').optional(),
     PUSH_GATEWAY_SECRET: z.string().min(16, 'must be at least 16 characters').optional(),
     FEEDBACK_MODEL_URL: webAddress('http://host:11434/v1').optional(),

@@ -26,6 +26,7 @@ export const commonErrors = {
   too_large: { status: 413, message: 'That is too large to send.' },
   invalid_input: { status: 422, message: 'Some details need correcting.' },
   idempotency_key_reused: { status: 422, message: 'This request key was already used for something else.' },
+  update_needed: { status: 426, message: 'Update the app to carry on.' },
   too_many_attempts: { status: 429, message: 'Too many attempts. Try again in {{minutes}} min.' },
   internal_error: { status: 500, message: 'Something went wrong on our side.' },
   unavailable: { status: 503, message: "We can't reach the server right now." },

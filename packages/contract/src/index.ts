@@ -2,6 +2,7 @@ export * from './account';
 export * from './activity';
 export * from './analyses';
 export * from './analytics';
+export * from './app-version';
 export * from './auth';
 export * from './branches';
 export * from './business';

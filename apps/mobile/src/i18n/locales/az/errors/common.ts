@@ -5,6 +5,7 @@ export const commonErrors = {
   too_large: 'Göndərmək üçün çox böyükdür.',
   invalid_input: 'Bəzi məlumatları düzəltmək lazımdır.',
   idempotency_key_reused: 'Bu sorğu açarı artıq başqa əməliyyat üçün istifadə olunub.',
+  update_needed: 'Davam etmək üçün tətbiqi yeniləyin.',
   too_many_attempts: 'Həddindən çox cəhd edildi. {{minutes}} dəqiqə sonra yenidən yoxlayın.',
   internal_error: 'Bizim tərəfdə xəta baş verdi.',
   unavailable: 'Hazırda serverlə əlaqə yoxdur.',
