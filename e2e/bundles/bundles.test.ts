@@ -1,6 +1,6 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { exportBundles } from '../../dev/expo';
 
@@ -19,6 +19,26 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     const bundle = await readFile(join(directory, await bundlePath()));
 
     expect(bundle.subarray(0, 8).toString('hex')).toBe(hermesMagic);
+  });
+
+  it('is at most 8 MB', async () => {
+    const { size } = await stat(join(directory, await bundlePath()));
+
+    expect(size).toBeLessThanOrEqual(8_000_000);
+  });
+
+  it('carries only the fonts and the icon set in use', async () => {
+    const { sources } = await readJson(`${await bundlePath()}.map`);
+    const fontFiles = sources.filter((source) => /\.[ot]tf$|\/glyphmaps\//.test(source));
+
+    expect(fontFiles.map((source) => basename(source)).sort()).toEqual([
+      'Ionicons.json',
+      'Ionicons.ttf',
+      'PlusJakartaSans_400Regular.ttf',
+      'PlusJakartaSans_500Medium.ttf',
+      'PlusJakartaSans_700Bold.ttf',
+      'PlusJakartaSans_800ExtraBold.ttf',
+    ]);
   });
 
   it('holds the app and nothing from dev/ or the browser preview', async () => {

@@ -1,6 +1,6 @@
 import type { ExportKind, ExportQuery } from '@mohur/contract';
 import { useMutation } from '@tanstack/react-query';
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
 import { announceProblem } from '../lib/announcements';
 import { prepareDownload } from '../lib/api/client';
