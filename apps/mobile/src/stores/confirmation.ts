@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface Question {
+export interface Question {
   title: string;
   /** What will happen. */
   message: string;
@@ -14,8 +14,13 @@ export const useConfirmation = create<{
   question: (Question & { answer: (agreed: boolean) => void }) | null;
 }>(() => ({ question: null }));
 
-/** Resolves once the sheet has gone. Don't ask while another sheet is open: iOS shows one at a time. */
+/** Waits for any open sheet to close before it asks, and resolves once its own has gone. */
 export function confirm(question: Question): Promise<boolean> {
   if (useConfirmation.getState().question) return Promise.resolve(false);
   return new Promise((answer) => useConfirmation.setState({ question: { ...question, answer } }));
+}
+
+export function answerQuestion(agreed: boolean) {
+  useConfirmation.getState().question?.answer(agreed);
+  useConfirmation.setState({ question: null });
 }

@@ -12,9 +12,10 @@ export function Counter({ branch }: { branch: BranchSummary }) {
   const isCovered = step.name !== 'scanning';
 
   // The scanner stays mounted under a card, so the camera is warm for the next customer.
+  // A collapsable wrapper would come and go with `aria-hidden`, and detach the camera each time.
   return (
     <Column gap="none" fill>
-      <Column fill aria-hidden={isCovered}>
+      <Column fill collapsable={false} aria-hidden={isCovered}>
         <Scanner counter={counter} />
       </Column>
       {isCovered && (

@@ -72,8 +72,8 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>) {
       )}
       onDragBegin={haptics.tick}
       onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-      // Leaves sideways swipes to iOS's swipe back.
-      activationDistance={8}
+      // Leaves sideways swipes to iOS's swipe back, and lets a scroll, which starts at 10 points, come first.
+      activationDistance={20}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponent={footer}

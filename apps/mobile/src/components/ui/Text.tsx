@@ -19,6 +19,7 @@ export function Text({ variant = 'body', color = 'navy', centered, fill, style, 
         styles.text,
         centered && styles.centered,
         fill && styles.fill,
+        props.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
       {...props}
@@ -32,4 +33,6 @@ const styles = StyleSheet.create({
   text: { flexShrink: 1 },
   centered: { textAlign: 'center' },
   fill: { flex: 1 },
+  // A fixed line height doesn't shrink. If it is a hair too tall, iOS takes the letters down to 4 points.
+  fitted: { lineHeight: undefined },
 });

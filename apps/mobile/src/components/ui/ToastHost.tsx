@@ -15,7 +15,12 @@ const looks = {
   news: { name: 'notifications', tone: 'strong' },
 } as const;
 
-function ToastCard({ kind, text, action }: ToastMessage) {
+function ToastCard({ message }: { message: ToastMessage }) {
+  const { kind, text, action } = message;
+  // The library hides a toast only in the topmost outlet, and would leave one that lies under a sheet.
+  const isCurrent = useToast((toast) => toast.message === message);
+  if (!isCurrent) return null;
+
   function act() {
     hideToast();
     action?.onPress();
@@ -34,7 +39,8 @@ function ToastCard({ kind, text, action }: ToastMessage) {
 }
 
 const config = {
-  message: ({ props, isVisible }: ToastConfigParams<ToastMessage>) => isVisible && <ToastCard {...props} />,
+  message: ({ props, isVisible }: ToastConfigParams<ToastMessage>) =>
+    isVisible && <ToastCard message={props} />,
 };
 
 /** Where toasts appear. A sheet has its own, because it covers the app's. */

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
 import { space } from '../../theme';
 
 export const bodyPadding = {
@@ -17,4 +18,23 @@ export function usePullToRefresh(refresh?: () => Promise<unknown>) {
     setRefreshing(false);
   }
   return { refreshing, onRefresh };
+}
+
+const roomForLabel = 40;
+
+/** For a scroll view that the keyboard shrinks, where iOS would leave the focused field out of sight. */
+export function useFocusedFieldInView() {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return;
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - roomForLabel) }),
+      );
+    });
+    return () => subscription.remove();
+  }, []);
+  return { scrollViewRef, contentRef };
 }
