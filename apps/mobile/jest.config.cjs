@@ -19,7 +19,5 @@ const project = (platform, tests) => ({
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
-  // A request still in flight when a test ends leaves a week-long cache timer behind.
-  forceExit: true,
   projects: [project('ios', '**/*.test.ts?(x)'), project('android', 'acceptance/*.test.ts?(x)')],
 };

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { storedCache } from '../src/lib/api/stored-cache';
 import {
   advanceOrder,
   backdateLastVisit,
@@ -15,11 +13,6 @@ import {
   screen,
   tap,
 } from './support';
-
-// The cache is stored up to a second late, and every café's analytics have the same key.
-beforeEach(() => {
-  storedCache.buster = randomUUID();
-});
 
 /** Two stamps at Branch A and four at Branch B today, after four in the period before. */
 async function createBusyCafe() {

@@ -121,3 +121,57 @@ it('undoes the stamp just given', async () => {
   await screen.findByText('Stamp undone');
   expect((await readCard(cafe, card)).stamps).toBe(2);
 });
+
+it('looks up one card at a time when two are in view and the server is slow', async () => {
+  const cafe = await createCafe();
+  const [first, second] = [await createCard(cafe), await createCard(cafe)];
+  const { apiUrl, requests, hold } = await startNetwork();
+  const release = hold('POST /cards/lookup');
+  const phone = await scanCard(cafe.staff, first, { apiUrl });
+
+  for (const card of [second, first, second, first]) await phone.showToCamera(card.code);
+  release();
+  await screen.findByText('0/5');
+
+  expect(requests.filter((request) => request === 'POST /cards/lookup')).toHaveLength(1);
+});
+
+describe("scanning a card again after its stamp's answer was lost", () => {
+  async function loseStampAnswer() {
+    const cafe = await createCafe();
+    const card = await createCard(cafe);
+    const { apiUrl, faults } = await startNetwork();
+    faults.set('POST /stamps', 'lostAnswer');
+    const phone = await scanCard(cafe.staff, card, { apiUrl });
+    await tap('Add stamp');
+    await screen.findByRole('button', { name: 'Try again', disabled: false });
+    faults.clear();
+    await tap('Next customer');
+    return { cafe, card, phone };
+  }
+
+  const realNow = Date.now;
+  const skipMinutes = (minutes) => void (Date.now = () => realNow() + minutes * 60_000);
+  afterEach(() => void (Date.now = realNow));
+
+  it('stamps once within the same visit', async () => {
+    const { cafe, card, phone } = await loseStampAnswer();
+    skipMinutes(1);
+
+    await phone.showToCamera(card.code);
+    await tap('Try again');
+
+    await screen.findByText('Stamp added · 1/5');
+    expect((await readCard(cafe, card)).stamps).toBe(1);
+  });
+
+  it('gives a later visit its own stamp', async () => {
+    const { card, phone } = await loseStampAnswer();
+    skipMinutes(11);
+
+    await phone.showToCamera(card.code);
+    await tap('Add stamp');
+
+    expect(await screen.findByText('Stamp added · 2/5')).toBeOnTheScreen();
+  });
+});

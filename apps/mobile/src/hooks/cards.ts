@@ -1,6 +1,7 @@
 import type { Card, CardEvent, JoinedCard, JoinInput, ListedCard, LookupInput } from '@mohur/contract';
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../lib/api/client';
+import { queryClient } from '../lib/api/query-client';
 import { keepRecord, useAction, useList, useRecord } from './requests';
 
 export const cardPath = ({ id }: { id: string }) => `/cards/${id}`;
@@ -13,8 +14,14 @@ export const useCard = (id: string) => useRecord<Card>(cardPath({ id }));
 
 export const useCardHistory = (id: string) => useList<CardEvent>(`/cards/${id}/history`);
 
+const lookupKey = ['/cards/lookup'];
+
+/** True at once, where `isPending` waits for a render: the camera can report two codes from one frame. */
+export const isLookupUnderWay = () => queryClient.isMutating({ mutationKey: lookupKey }) > 0;
+
 export function useCardLookup() {
   return useMutation({
+    mutationKey: lookupKey,
     mutationFn: (input: LookupInput) => api.post<Card>('/cards/lookup', input).then(keepCard),
   });
 }

@@ -7,6 +7,9 @@ import { useConnection, useIsOffline } from '../stores/offline';
 
 const probeInterval = 3000;
 
+/** The client's interceptor records how it ends. It gives up before the next, so that probes can't pile up. */
+const probeServer = () => void http.get('/health', { timeout: probeInterval }).catch(() => undefined);
+
 function onAppStateChange(notify: () => void) {
   const subscription = AppState.addEventListener('change', notify);
   return () => subscription.remove();
@@ -31,8 +34,7 @@ export function useConnectionWatch() {
 
   useEffect(() => {
     if (!isServerMissing || !isInForeground) return;
-    // The client's interceptor records how each probe ends.
-    const timer = setInterval(() => void http.get('/health').catch(() => undefined), probeInterval);
+    const timer = setInterval(probeServer, probeInterval);
     return () => clearInterval(timer);
   }, [isServerMissing, isInForeground]);
 }

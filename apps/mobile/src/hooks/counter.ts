@@ -1,49 +1,40 @@
-import { parseCardCode, type AppliedCampaign, type StampResult } from '@mohur/contract';
-import { useRef, useState } from 'react';
+import { parseCardCode, type AppliedCampaign, type Card, type StampResult } from '@mohur/contract';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceProblem, haptics } from '../lib/announcements';
-import { useCardLookup } from './cards';
+import { createSightings } from '../lib/sightings';
+import { isLookupUnderWay, useCardLookup } from './cards';
 
 type CounterStep =
   | { name: 'scanning'; lastStamp?: StampResult }
   | { name: 'serving'; cardId: string; campaigns: AppliedCampaign[] }
   | { name: 'celebrating'; result: StampResult };
 
-const outOfViewMilliseconds = 2000;
-
-/** The camera repeats a code while it's in view. It counts again only after it has been away. */
-function useSightings() {
-  const latest = useRef({ code: '', at: 0 });
-  return {
-    isNew(code: string) {
-      const isNew = code !== latest.current.code || Date.now() - latest.current.at > outOfViewMilliseconds;
-      latest.current = { code, at: Date.now() };
-      return isNew;
-    },
-    assumeStillInView() {
-      latest.current.at = Date.now();
-    },
-  };
-}
-
 /** One customer after another: read a code, serve the card, and be ready for the next. */
 export function useCounter(branchId: string) {
   const { t } = useTranslation();
   const [step, setStep] = useState<CounterStep>({ name: 'scanning' });
+  const [sightings] = useState(createSightings);
   const lookup = useCardLookup();
-  const sightings = useSightings();
+
+  // A card that is being served is never swapped for another under the person's thumb.
+  function serve({ id, campaigns = [] }: Card) {
+    setStep((present) =>
+      present.name === 'scanning' ? { name: 'serving', cardId: id, campaigns } : present,
+    );
+  }
 
   function lookUp(code: string) {
     if (!parseCardCode(code)) return announceProblem(t('errors.card_not_found'));
     haptics.tick();
-    lookup.mutate(
-      { code, branchId },
-      { onSuccess: ({ id, campaigns = [] }) => setStep({ name: 'serving', cardId: id, campaigns }) },
-    );
+    lookup.mutate({ code, branchId }, { onSuccess: serve });
   }
 
+  /** A second code in view waits until the counter is free. */
   function readFromCamera(code: string) {
-    if (step.name === 'scanning' && sightings.isNew(code)) lookUp(code);
+    if (sightings.isRepeat(code) || step.name !== 'scanning' || isLookupUnderWay()) return;
+    sightings.markRead(code);
+    lookUp(code);
   }
 
   function nextCustomer(lastStamp?: StampResult) {

@@ -1,10 +1,12 @@
 import { can, type BranchSummary, type Membership, type Permission } from '@mohur/contract';
 import { useQuery } from '@tanstack/react-query';
+import { i18n } from '../i18n';
 import { api } from '../lib/api/client';
-import { queryClient } from '../lib/api/query-client';
+import { membershipQueryKey, queryClient } from '../lib/api/query-client';
 import { keepMembership } from '../lib/session';
 import { usePreferences } from '../stores/preferences';
 import { useSession } from '../stores/session';
+import { showToast } from '../stores/toast';
 
 export function useMembership(): Membership {
   const membership = useSession((session) => session.membership);
@@ -35,6 +37,7 @@ async function reloadMembership(signal: AbortSignal) {
   await keepMembership(membership);
   if (before && hasLostAccess(before, membership)) {
     void queryClient.resetQueries({ predicate: (query) => !query.meta?.background });
+    showToast({ kind: 'news', text: i18n.t('recovery.accessChanged') });
   }
   return membership;
 }
@@ -42,7 +45,7 @@ async function reloadMembership(signal: AbortSignal) {
 /** Follows changes that an owner makes to this member's role and branches. */
 export function useMembershipWatch() {
   useQuery({
-    queryKey: ['/me'],
+    queryKey: membershipQueryKey,
     queryFn: ({ signal }) => reloadMembership(signal),
     refetchInterval: 60_000,
     notifyOnChangeProps: [],
@@ -51,7 +54,7 @@ export function useMembershipWatch() {
 }
 
 /** Reads it now, in place of an older read still on its way. Never fails: the watch tries again by itself. */
-export const refreshMembership = () => queryClient.refetchQueries({ queryKey: ['/me'] });
+export const refreshMembership = () => queryClient.refetchQueries({ queryKey: membershipQueryKey });
 
 /** For a write that changes the business or its branches, so that the next screen already knows. */
 export async function withFreshMembership<Answer>(write: Promise<Answer>): Promise<Answer> {

@@ -1,6 +1,10 @@
 import { membershipSchema, type Membership, type SignedIn, type Tokens } from '@mohur/contract';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { answerQuestion } from '../stores/confirmation';
 import { useSession, type SessionEnding } from '../stores/session';
+import { useStampAttempts } from '../stores/stamp-attempts';
+import { hideToast } from '../stores/toast';
 import { queryClient } from './api/query-client';
 import { storedCache } from './api/stored-cache';
 import { secureTokenStorage, type TokenStorage } from './device/token-storage';
@@ -10,8 +14,12 @@ const membershipKey = 'mohur.membership';
 
 let tokenStorage = secureTokenStorage;
 let tokens: Tokens | null = null;
+let sessionNumber = 0;
 
 export const currentTokens = () => tokens;
+
+/** Changes whenever someone signs in or out. */
+export const currentSessionNumber = () => sessionNumber;
 
 export async function keepTokens(next: Tokens | null) {
   tokens = next;
@@ -19,11 +27,12 @@ export async function keepTokens(next: Tokens | null) {
 }
 
 export async function keepMembership(membership: Membership) {
-  useSession.setState({ membership });
+  // What hasn't changed keeps its identity, so that a check with no news renders nothing.
+  useSession.setState((session) => ({ membership: replaceEqualDeep(session.membership, membership) }));
   await AsyncStorage.setItem(membershipKey, JSON.stringify(membership));
 }
 
-async function clearCachedData() {
+export async function clearCachedData() {
   queryClient.removeQueries();
   await storedCache.persister.removeClient();
 }
@@ -39,12 +48,17 @@ export async function restoreSession(storage: TokenStorage) {
 
 export async function beginSession({ accessToken, refreshToken, ...membership }: SignedIn) {
   await clearCachedData();
+  sessionNumber += 1;
   await keepTokens({ accessToken, refreshToken });
   await keepMembership(membership);
   useSession.setState({ status: 'signedIn' });
 }
 
 export async function endSession(status: SessionEnding) {
+  sessionNumber += 1;
   useSession.setState({ status, returnTo: '/' });
+  useStampAttempts.setState({}, true);
+  answerQuestion(false);
+  hideToast();
   await Promise.all([keepTokens(null), AsyncStorage.removeItem(membershipKey), clearCachedData()]);
 }

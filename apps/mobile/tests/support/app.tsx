@@ -4,11 +4,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure, screen } from '@testing-library/react-native';
 import { queryClient } from '../../src/lib/api/query-client';
 import { DeviceContext } from '../../src/lib/device';
-import { keepMembership } from '../../src/lib/session';
-import { useConfirmation } from '../../src/stores/confirmation';
+import { clearCachedData, keepMembership } from '../../src/lib/session';
+import { answerQuestion } from '../../src/stores/confirmation';
 import { useConnection } from '../../src/stores/offline';
 import { usePreferences } from '../../src/stores/preferences';
 import { useSession } from '../../src/stores/session';
+import { useStampAttempts } from '../../src/stores/stamp-attempts';
 import { useToast } from '../../src/stores/toast';
 import { createFakeDevice } from './fake-device';
 
@@ -16,9 +17,10 @@ configure({ asyncUtilTimeout: 15_000 });
 
 async function quitApp() {
   await cleanupAsync();
+  answerQuestion(false);
   queryClient.clear();
-  for (const store of [useSession, useConnection, useToast, useConfirmation])
-    store.setState(store.getInitialState());
+  for (const store of [useSession, useConnection, useToast, useStampAttempts])
+    store.setState(store.getInitialState(), true);
 }
 
 async function launchApp(device, path) {
@@ -31,6 +33,7 @@ async function launchApp(device, path) {
 afterEach(async () => {
   await quitApp();
   usePreferences.setState({ language: 'en', branchId: null });
+  await clearCachedData();
   await AsyncStorage.clear();
 });
 

@@ -22,6 +22,7 @@ export function createFakeDevice(tokens, overrides) {
     playChime: jest.fn(async () => undefined),
     call: jest.fn(async () => undefined),
     sharePicture: jest.fn(async () => undefined),
+    openAppStore: jest.fn(async () => undefined),
     openSettings: jest.fn(async () => undefined),
     ...overrides,
   };

@@ -14,13 +14,16 @@ afterEach(() => {
 export async function startNetwork() {
   const requests = [];
   const faults = new Map();
+  const holds = new Map();
+  const hanging = [];
 
-  const relay = createServer((request, response) => {
+  const relay = createServer(async (request, response) => {
     const { method, url, headers } = request;
     const name = `${method} ${url.split('?')[0]}`;
     const fault = faults.get(name);
     requests.push(name);
-    if (fault === 'hang') return;
+    await holds.get(name);
+    if (fault === 'hang') return hanging.push(response);
     if (typeof fault === 'number') return response.writeHead(fault).end();
 
     const upstream = forward(`${process.env.TEST_API_URL}${url}`, { method, headers }, (answer) => {
@@ -32,5 +35,14 @@ export async function startNetwork() {
   relays.push(relay.listen(0, '127.0.0.1'));
   await once(relay, 'listening');
 
-  return { apiUrl: `http://127.0.0.1:${relay.address().port}`, requests, faults };
+  /** Keeps such requests from the server until the returned function is called. */
+  function hold(name) {
+    let release;
+    holds.set(name, new Promise((resolve) => (release = resolve)));
+    return release;
+  }
+
+  const dropHanging = () => hanging.splice(0).forEach((response) => response.destroy());
+
+  return { apiUrl: `http://127.0.0.1:${relay.address().port}`, requests, faults, hold, dropHanging };
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentBranch } from '../../hooks/membership';
 import { useAddStamps } from '../../hooks/stamps';
 import { haptics } from '../../lib/announcements';
-import { refusalOf } from '../../lib/api/failures';
 import { useIsOffline } from '../../stores/offline';
 import { Button, Inline, Notice, Stepper } from '../ui';
 
@@ -13,9 +12,7 @@ export function StampControls({ card, onStamped }: { card: Card; onStamped: (res
   const [count, setCount] = useState(1);
   const branch = useCurrentBranch();
   const isOffline = useIsOffline();
-  const addStamps = useAddStamps();
-  // Until the server answers, the same request must be repeated as it was, so that its key applies.
-  const isUnanswered = addStamps.isError && !refusalOf(addStamps.error);
+  const { addStamps, isPending, isUnanswered } = useAddStamps(card.id);
 
   if (!branch) return <Notice message={t('navigation.noBranchMessage')} />;
   if (card.program.status !== 'active')
@@ -36,20 +33,15 @@ export function StampControls({ card, onStamped }: { card: Card; onStamped: (res
           label={t('stamps.count')}
           value={count}
           {...stampCountRange}
-          disabled={isOffline || isUnanswered || addStamps.isPending}
+          disabled={isOffline || isUnanswered || isPending}
           onChange={setCount}
         />
         <Button
           fill
           label={isUnanswered ? t('stamps.tryAgain') : t('stamps.add', { count })}
           disabled={isOffline}
-          busy={addStamps.isPending}
-          onPress={() =>
-            addStamps.mutate(
-              isUnanswered ? addStamps.variables : { cardId: card.id, branchId: branch.id, count },
-              { onSuccess },
-            )
-          }
+          busy={isPending}
+          onPress={() => addStamps({ branchId: branch.id, count }, onSuccess)}
         />
       </Inline>
     </>

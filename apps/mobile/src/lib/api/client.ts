@@ -1,17 +1,21 @@
-import type { Tokens } from '@mohur/contract';
-import axios, { type AxiosError } from 'axios';
+import { appVersionHeader, type Tokens } from '@mohur/contract';
+import axios, { CanceledError, type AxiosError, type AxiosRequestConfig } from 'axios';
+import { expo } from '../../../app.json';
 import { useConnection } from '../../stores/offline';
-import { currentTokens, endSession, keepTokens } from '../session';
+import { currentSessionNumber, currentTokens, endSession, keepTokens } from '../session';
 import { isRefusedWith, isUnreachable, refusalOf } from './failures';
+import { membershipQueryKey, queryClient } from './query-client';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
     /** A 401 to this request is final. */
     skipsRefresh?: boolean;
+    /** The session in which the request was first sent. */
+    sessionNumber?: number;
   }
 }
 
-export const http = axios.create({ timeout: 15_000 });
+export const http = axios.create({ timeout: 15_000, headers: { [appVersionHeader]: expo.version } });
 
 // Megabytes over a café's connection need longer than other requests.
 const uploadTimeout = 120_000;
@@ -77,7 +81,21 @@ async function repeatWithFreshToken(error: AxiosError) {
   return http.request({ ...error.config, skipsRefresh: true });
 }
 
+/** Nothing of an ended session may reach the next person's screens, or be repeated with their token. */
+function dropIfSessionEnded(request: AxiosRequestConfig | undefined) {
+  if (request && request.sessionNumber !== currentSessionNumber()) throw new CanceledError();
+}
+
+/** The app offers only what a member may do, so a refusal like this means that their access has changed. */
+const isAccessRefusal = (error: unknown) =>
+  isRefusedWith(error, 'forbidden') || isRefusedWith(error, 'branch_forbidden');
+
+const recheckMembership = () =>
+  queryClient.refetchQueries({ queryKey: membershipQueryKey }, { cancelRefetch: false });
+
 http.interceptors.request.use((request) => {
+  request.sessionNumber ??= currentSessionNumber();
+  dropIfSessionEnded(request);
   const tokens = currentTokens();
   if (tokens) request.headers.Authorization = authorizationFor(tokens);
   return request;
@@ -85,14 +103,18 @@ http.interceptors.request.use((request) => {
 
 http.interceptors.response.use(
   (response) => {
+    dropIfSessionEnded(response.config);
     useConnection.setState({ serverAnswers: true });
     return response;
   },
   async (error: AxiosError) => {
+    dropIfSessionEnded(error.config);
     if (isUnreachable(error)) useConnection.setState({ serverAnswers: false });
     if (refusalOf(error)) useConnection.setState({ serverAnswers: true });
     if (isRefusedWith(error, 'not_signed_in')) return repeatWithFreshToken(error);
     if (isRefusedWith(error, 'no_active_business')) await endSession('noBusiness');
+    if (isRefusedWith(error, 'update_needed')) useConnection.setState({ isAppOutdated: true });
+    if (isAccessRefusal(error)) void recheckMembership();
     throw error;
   },
 );

@@ -1,13 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData, Query } from '@tanstack/react-query';
-import type { PersistedClient } from '@tanstack/react-query-persist-client';
+import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { expo } from '../../../app.json';
 import { refusalOf } from './failures';
 import { cacheLifetime } from './query-client';
 
 // Android reads a stored value through a 2 MB window, and a character can take three bytes.
 const mostCharacters = 600_000;
+
+// A screen's answers arrive together, and are written together.
+const writeDelay = 500;
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 
@@ -26,7 +29,7 @@ function toStored(query: StoredQuery): StoredQuery {
 }
 
 /** Keeps the most recent answers that fit, and of a list only its first page. */
-export function serializeCache(client: PersistedClient): string {
+function serializeCache(client: PersistedClient): string {
   const newestFirst = client.clientState.queries
     .map(toStored)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
@@ -42,12 +45,39 @@ export function serializeCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
+const storage = createAsyncStoragePersister({
+  storage: AsyncStorage,
+  key: 'mohur.cache',
+  serialize: serializeCache,
+  // A write that the library holds back can't be called off, and could land after the cache was cleared.
+  throttleTime: 0,
+});
+
+const editionOf = ({ clientState }: PersistedClient) =>
+  clientState.queries.map(({ state }) => `${state.dataUpdatedAt} ${state.isInvalidated}`).join();
+
+let latestEdition = '';
+let nextWrite: ReturnType<typeof setTimeout> | undefined;
+
+/** The library asks for a write at every step of every request, polls included. Only news is written. */
+const persister: Persister = {
+  restoreClient: storage.restoreClient,
+  persistClient(client) {
+    const edition = editionOf(client);
+    if (edition === latestEdition) return;
+    latestEdition = edition;
+    clearTimeout(nextWrite);
+    nextWrite = setTimeout(() => storage.persistClient(client), writeDelay);
+  },
+  removeClient() {
+    latestEdition = '';
+    clearTimeout(nextWrite);
+    return storage.removeClient();
+  },
+};
+
 export const storedCache = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: 'mohur.cache',
-    serialize: serializeCache,
-  }),
+  persister,
   maxAge: cacheLifetime,
   buster: expo.version,
   dehydrateOptions: {

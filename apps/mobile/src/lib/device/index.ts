@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 import { Linking } from 'react-native';
 import { apiPushSender } from '../push-sender';
 import { apiSubscriptionSource } from '../subscription-source';
+import { openAppStore } from './app-store';
 import { QrCamera, askForCamera } from './camera';
 import { playChime } from './chime';
 import { documents } from './documents';
@@ -26,6 +27,7 @@ export const phone = {
   pushSender: apiPushSender,
   subscriptionSource: apiSubscriptionSource,
   call: async (phoneNumber: string) => void (await Linking.openURL(`tel:${phoneNumber}`)),
+  openAppStore,
   openSettings: () => Linking.openSettings(),
 };
 export type Device = typeof phone;

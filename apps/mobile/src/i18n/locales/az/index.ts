@@ -18,6 +18,7 @@ export * from './menu';
 export * from './navigation';
 export * from './orders';
 export * from './programs';
+export * from './recovery';
 export * from './reservations';
 export * from './setup';
 export * from './subscription';
