@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanupAsync, configure, screen } from '@testing-library/react-native';
 import { queryClient } from '../../src/lib/api/query-client';
 import { DeviceContext } from '../../src/lib/device';
-import { clearCachedData, keepMembership } from '../../src/lib/session';
+import { endSession, keepMembership } from '../../src/lib/session';
 import { answerQuestion } from '../../src/stores/confirmation';
 import { useConnection } from '../../src/stores/offline';
 import { usePreferences } from '../../src/stores/preferences';
@@ -14,6 +14,9 @@ import { useToast } from '../../src/stores/toast';
 import { createFakeDevice } from './fake-device';
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// Otherwise a record kept after its test has ended starts a week-long timer, and Jest never exits.
+queryClient.setQueryDefaults([], { gcTime: Infinity });
 
 async function quitApp() {
   await cleanupAsync();
@@ -33,7 +36,8 @@ async function launchApp(device, path) {
 afterEach(async () => {
   await quitApp();
   usePreferences.setState({ language: 'en', branchId: null });
-  await clearCachedData();
+  // Calls off the answers and the cache write still on their way, which would reach the next test.
+  await endSession('signedOut');
   await AsyncStorage.clear();
 });
 
