@@ -87,6 +87,7 @@ function addStamp(
     stampId: id,
     rewardText,
     stampsSpent,
+    earnedBranchId: counter.branchId,
     issuedAt: at,
     expiresAt: rewardExpiry(program, at),
   });

@@ -25,7 +25,8 @@ export const newestFirst = (column: TableColumn) => ordering('desc', column, ins
 export const oldestFirst = (column: TableColumn) => ordering('asc', column, instantInput);
 export const alphabetically = (column: TableColumn) => ordering('asc', column, text(500));
 
-const encodeCursor = (tie: string, value: string) => Buffer.from(`${tie} ${value}`).toString('base64url');
+export const encodeCursor = (tie: string, value: string) =>
+  Buffer.from(`${tie} ${value}`).toString('base64url');
 
 function afterCursor(cursor: string, { direction, by, tieBreaker }: Ordering) {
   const [, rawTie, rawValue] = /^(\S+) (.*)$/s.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];

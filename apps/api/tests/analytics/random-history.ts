@@ -111,12 +111,13 @@ export async function saveHistory(history, { cafe, branches, form }) {
     statusBefore: 'active',
     undoneAt: stamp.undone ? stamp.at : null,
   }));
-  await insert('rewards', history.rewards, ({ customer, at, expiresAt, use }) => ({
+  await insert('rewards', history.rewards, ({ customer, branch, at, expiresAt, use }) => ({
     cardId: customer.id,
     customerId: customer.id,
     programId,
     rewardText: 'Free coffee',
     stampsSpent: 5,
+    earnedBranchId: branchOf({ branch }),
     issuedAt: at,
     expiresAt,
     ...(use && { status: 'used', usedAt: use.at, usedBranchId: branchOf(use) }),

@@ -66,6 +66,8 @@ export interface LoyaltyTables {
     stampId: string | null;
     rewardText: string;
     stampsSpent: number;
+    /** Null when the card had never been to a branch. */
+    earnedBranchId: string | null;
     status: Generated<RewardStatus>;
     issuedAt: Instant;
     expiresAt: Instant | null;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
-import { rewardExpiry } from '../rewards/issue';
+import { earningBranch, rewardExpiry } from '../rewards/issue';
 import { readProgram } from './read';
 
 export async function measureTargetImpact(
@@ -40,9 +40,9 @@ export async function settleCards(transaction: Database, program: Program, now: 
       from due where cards.id = due.id
     )
     insert into rewards
-      (business_id, program_id, card_id, customer_id, reward_text, stamps_spent, issued_at, expires_at)
+      (business_id, program_id, card_id, customer_id, reward_text, stamps_spent, issued_at, expires_at, earned_branch_id)
     select ${program.businessId}, ${program.id}, due.id, due.customer_id, ${program.rewardText}, ${target},
-      ${now}, ${rewardExpiry(program, now)}
+      ${now}, ${rewardExpiry(program, now)}, ${earningBranch(sql.ref('due.id'))}
     from due, generate_series(1, due.stamps / ${target})
   `.execute(transaction);
 }

@@ -4,7 +4,7 @@ import type { Database } from '../../../database/connection';
 import { toJson } from '../../../database/expressions';
 import type { Member } from '../../../support/access';
 import { randomCode } from '../../../support/secrets';
-import { rewardExpiry } from '../../rewards/issue';
+import { earningBranch, rewardExpiry } from '../../rewards/issue';
 import { fillCard } from '../../stamps/add';
 import { inBatches, paced } from '../pacing';
 import type { Person } from './people';
@@ -78,9 +78,9 @@ async function giveOpeningStamps({ transaction, member, now }: Saving, people: P
       select id, ${member.businessId}, ${member.staffId}, count, ${now} from filled
     ), rewarded as (
       insert into rewards
-        (business_id, program_id, card_id, customer_id, reward_text, stamps_spent, issued_at, expires_at)
+        (business_id, program_id, card_id, customer_id, reward_text, stamps_spent, issued_at, expires_at, earned_branch_id)
       select ${member.businessId}, ${program.id}, id, customer_id, ${program.rewardText},
-        ${program.stampsRequired}, ${now}, ${rewardExpiry(program, now)}
+        ${program.stampsRequired}, ${now}, ${rewardExpiry(program, now)}, ${earningBranch(sql.ref('filled.id'))}
       from filled, generate_series(1, "rewardsDue")
     )
     select phone from filled
