@@ -105,7 +105,7 @@ create table rewards (
   foreign key (business_id, used_branch_id) references branches (business_id, id),
   foreign key (business_id, used_by_staff_id) references staff (business_id, id)
 );
-create index on rewards (card_id);
+create index on rewards (card_id) include (stamps_spent);
 create index on rewards (business_id, issued_at, id);
 create index on rewards (expires_at) where status = 'available';
 create index on rewards (used_branch_id, used_at) where used_at is not null;

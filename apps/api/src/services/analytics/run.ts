@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection';
 
 // Shared by every report in the process, so that the rest of the pool is always left to the counter.
@@ -17,14 +17,15 @@ async function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
   }
 }
 
-// Compiling these queries takes longer than running them, and their groups outgrow the default memory.
-const reportSettings = sql`set local jit = off; set local work_mem = '32MB'`;
+// A report's groups outgrow the default memory.
+const reportSettings = sql`set local work_mem = '32MB'`;
 
-export function runReport<Row>(database: Database, query: RawBuilder<Row>): Promise<Row[]> {
+/** For a query that reads through a whole business. */
+export function runReport<Row>(database: Database, query: Expression<Row>): Promise<Row[]> {
   return inLane(() =>
     database.transaction().execute(async (transaction) => {
       await reportSettings.execute(transaction);
-      return (await query.execute(transaction)).rows;
+      return (await sql<Row>`${query}`.execute(transaction)).rows;
     }),
   );
 }

@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import type { Actor } from '../../support/access';
 import { addTime } from '../../support/time';
+import { runReport } from '../analytics/run';
 import { hasVisited } from '../groups/rule';
 import { fromDeliveries } from '../pushes/read';
 import { requireCampaign, type CampaignRow } from './read';
@@ -19,17 +20,17 @@ async function countVisitors(database: Database, actor: Actor, campaign: Campaig
   const branchIds = campaign.branchIds.filter((branchId) => actor.branchIds.includes(branchId));
   const after = campaign.pushSentAt;
   const before = addTime(after, responseWindow);
-  const hasOrdered = sql`exists (
-    select from orders
-    where customer_id = customers.id and branch_id = any(${branchIds}) and status <> 'cancelled'
+  const hasOrdered = sql`customers.id in (
+    select customer_id from orders
+    where customer_id is not null and branch_id = any(${branchIds}) and status <> 'cancelled'
       and created_at > ${after} and created_at < ${before}
   )`;
 
-  const { sent } = await fromDeliveries(database, actor, campaign)
+  const visitors = fromDeliveries(database, actor, campaign)
     .select(countWith('sent'))
-    .where(sql<boolean>`(${hasVisited({ branchIds, after, before })} or ${hasOrdered})`)
-    .executeTakeFirstOrThrow();
-  return sent;
+    .where(sql<boolean>`(${hasVisited({ branchIds, after, before })} or ${hasOrdered})`);
+  const [counted] = await runReport(database, visitors);
+  return counted?.sent ?? 0;
 }
 
 /** A manager who shares the campaign with other branches gets the part that is theirs. */

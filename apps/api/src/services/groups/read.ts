@@ -5,6 +5,7 @@ import type { Database } from '../../database/connection';
 import { requireBranch, type Actor } from '../../support/access';
 import { alphabetically, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
+import { runReport } from '../analytics/run';
 import { customerColumns, fromCustomers, isOwnCustomer } from '../customers/read';
 import { isPickedFor, matchesRule, type CustomerCondition } from './rule';
 
@@ -41,15 +42,15 @@ export function listGroups(context: Context, actor: Actor, query: PageQuery): Pr
 }
 
 async function readMembers(context: Context, actor: Actor, isMember: CustomerCondition, most: number | null) {
-  const customers = await fromCustomers(context.database, actor)
-    .select([...customerColumns, sql<number>`count(*) over ()`.as('total')])
-    .where(isOwnCustomer(actor))
-    .where(isMember)
-    .orderBy('displayName')
-    .orderBy('id')
-    .limit(most)
-    .execute();
-  return { count: customers[0]?.total ?? 0, customers };
+  const members = fromCustomers(context.database, actor).where(isOwnCustomer(actor)).where(isMember);
+  const [[total], customers] = await Promise.all([
+    runReport(context.database, members.select(sql<number>`count(*)`.as('count'))),
+    runReport(
+      context.database,
+      members.select(customerColumns).orderBy('displayName').orderBy('id').limit(most),
+    ),
+  ]);
+  return { count: total?.count ?? 0, customers };
 }
 
 export function previewRule(context: Context, actor: Actor, rule: GroupRule): Promise<GroupMembers> {

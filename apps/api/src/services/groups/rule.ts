@@ -21,21 +21,24 @@ interface VisitFilter {
   before?: Instant;
 }
 
-/** A visit is what moves a card's last visit: joining, a stamp or a redemption. */
+// A visit is what moves a card's last visit: joining, a stamp or a redemption. A `where` inside the
+// union would stop PostgreSQL from looking up one card's visits, and make it read everyone's.
+const visits = sql`(
+  select id, joined_branch_id, created_at, null::timestamptz from cards
+  union all select card_id, branch_id, created_at, undone_at from stamps
+  union all select card_id, used_branch_id, used_at, null::timestamptz from rewards
+) visits (card_id, branch_id, at, undone_at)`;
+
 export function hasVisited({ branchIds, after, before }: VisitFilter): CustomerCondition {
-  const fits = (branchColumn: string, timeColumn: string) =>
-    allOf(
-      branchIds ? sql`${sql.ref(branchColumn)} = any(${branchIds})` : always,
-      after ? sql`${sql.ref(timeColumn)} > ${after}` : always,
-      before ? sql`${sql.ref(timeColumn)} < ${before}` : always,
-    );
-  return holdsCard(sql`cards.id in (
-    select id from cards where ${fits('cards.joinedBranchId', 'cards.createdAt')}
-    union all
-    select card_id from stamps where undone_at is null and ${fits('stamps.branchId', 'stamps.createdAt')}
-    union all
-    select card_id from rewards where used_at is not null and ${fits('rewards.usedBranchId', 'rewards.usedAt')}
-  )`);
+  const fits = allOf(
+    branchIds ? sql`visits.branch_id = any(${branchIds})` : always,
+    after ? sql`visits.at > ${after}` : always,
+    before ? sql`visits.at < ${before}` : always,
+  );
+  return sql`exists (
+    select from cards join ${visits} on visits.card_id = cards.id
+    where cards.customer_id = customers.id and visits.at is not null and visits.undone_at is null and ${fits}
+  )`;
 }
 
 // Every stamp is either still on its card or spent on a reward, so the history needn't be added up.

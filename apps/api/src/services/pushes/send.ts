@@ -15,6 +15,7 @@ import { requireEveryBranch, type Member } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { addTime } from '../../support/time';
+import { runReport } from '../analytics/run';
 import { acceptsPushes, isInAudience } from '../campaigns/audience';
 import { lockOwnCampaign, presentCampaign, requireCampaign, type CampaignRow } from '../campaigns/read';
 import { fromCustomers } from '../customers/read';
@@ -105,10 +106,10 @@ export async function previewPush(
   const now = context.clock();
   const campaign = await requireCampaign(context.database, member, campaignId, now);
   requireEveryBranch(member, campaign.branchIds);
-  const counts = await fromRecipients(context.database, member, campaign, now)
+  const byLanguage = fromRecipients(context.database, member, campaign, now)
     .select([languageOfDelivery(member, campaign), sql<number>`count(*)`.as('recipients')])
-    .groupBy('sentIn')
-    .execute();
+    .groupBy('sentIn');
+  const counts = await runReport(context.database, byLanguage);
 
   const messages = pushMessagesOf(campaign).map((message) => ({
     ...message,
