@@ -2,6 +2,7 @@ import { userInfo } from 'node:os';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { namingPrepared } from './prepared';
 import type { Tables } from './tables';
 
 /** The pool or an open transaction. */
@@ -22,6 +23,8 @@ export function connectDatabase(connectionString: string, logger?: Logger) {
     connectionString,
     max: 20,
     connectionTimeoutMillis: 3000,
+    // Compiling our largest queries takes longer than running them.
+    options: '-c jit=off',
     // Frees the cards and keys locked by a process whose machine vanished without closing its connections.
     idle_in_transaction_session_timeout: 60_000,
   });
@@ -32,7 +35,7 @@ export function connectDatabase(connectionString: string, logger?: Logger) {
   pool.on('connect', (client) => client.on('error', noteDrop));
 
   const database: Database = new Kysely({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: namingPrepared(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { database, pool };

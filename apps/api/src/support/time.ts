@@ -16,11 +16,23 @@ export const inZone = (instant: Instant, timezone: string) =>
 export const toInstant = (moment: Temporal.ZonedDateTime): Instant =>
   new Date(moment.epochMilliseconds).toISOString();
 
+const clocks = new Map<string, Intl.DateTimeFormat>();
+
+/** Swedish writes a time as ISO does: 2027-03-10 19:00. */
+function clockOf(timeZone: string) {
+  const clock =
+    clocks.get(timeZone) ??
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
+  clocks.set(timeZone, clock);
+  return clock;
+}
+
+/** Runs for every row of a list or an export, for which Temporal's polyfill is too slow. */
 export const wallTimeAt = (instant: Instant, timezone: string): WallTime =>
-  inZone(instant, timezone).toPlainDateTime().toString({ smallestUnit: 'minute' });
+  clockOf(timezone).format(Date.parse(instant)).replace(' ', 'T');
 
 export const localDateAt = (instant: Instant, timezone: string): LocalDate =>
-  inZone(instant, timezone).toPlainDate().toString();
+  wallTimeAt(instant, timezone).slice(0, 'YYYY-MM-DD'.length);
 
 /** A time that the clocks repeat is its first occurrence, and one that they skip moves forward with them. */
 export const instantAt = (wallTime: WallTime, timezone: string): Instant =>

@@ -1,6 +1,7 @@
 import type { BranchSummary } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
+import { prepared } from '../../database/prepared';
 import type { Actor, Member } from '../../support/access';
 import { notFound } from '../../support/refusal';
 import { staffBranchIds } from '../staff/read';
@@ -26,6 +27,7 @@ export function findMember(database: Database, sessionId: string): Promise<Membe
     .select([business, allBranches, staffBranchIds])
     .where('sessions.id', '=', sessionId)
     .where('staff.status', '=', 'active')
+    .modifyEnd(prepared)
     .executeTakeFirst();
 }
 

@@ -15,6 +15,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { matchesTyped } from '../../database/expressions';
+import { prepared } from '../../database/prepared';
 import { requireActiveBranch, requireAnyBranch, requireBranch, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { notFound, Refusal } from '../../support/refusal';
@@ -40,7 +41,16 @@ function selectCards(database: Database, actor: Actor) {
     .selectFrom('cards')
     .innerJoin('programs', 'programs.id', 'cards.programId')
     .innerJoin('customers', 'customers.id', 'cards.customerId')
-    .selectAll('cards')
+    .select([
+      'cards.id',
+      'cards.businessId',
+      'programId',
+      'customerId',
+      'cardToken',
+      'stamps',
+      'cards.status',
+    ])
+    .select(['joinedBranchId', 'joinedByStaffId', 'lastStampAt', 'lastVisitAt', 'cards.createdAt'])
     .select([customer, program])
     .where('cards.businessId', '=', actor.businessId)
     .where('customers.erasedAt', 'is', null);
@@ -67,7 +77,8 @@ export function selectLockedCard(transaction: Database, actor: Actor, cardId: st
   return selectCards(transaction, actor)
     .where('cards.id', '=', cardId)
     .forShare('programs')
-    .forNoKeyUpdate('cards');
+    .forNoKeyUpdate('cards')
+    .modifyEnd(prepared);
 }
 
 export function lockCard(transaction: Database, actor: Actor, cardId: string): Promise<CardRow> {
@@ -91,6 +102,7 @@ export async function lookUpCard(context: Context, actor: Actor, input: LookupIn
   if (code.customerId) cards = cards.where('cards.customerId', '=', code.customerId);
   const { candidates, ...card } = await cards
     .select(selectCandidates(actor, campaignTypes, occasion))
+    .modifyEnd(prepared)
     .executeTakeFirstOrThrow(() => new Refusal('card_not_found'));
   requireRunningAt(card.program, input.branchId);
 
