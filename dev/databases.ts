@@ -10,21 +10,27 @@ export function databaseUrlFor(name: string): string {
   return url.href;
 }
 
-async function asAdministrator(work: (database: Database) => Promise<unknown>) {
+function asAdministrator<Result>(work: (database: Database) => Promise<Result>) {
   const { database, pool } = connectDatabase(databaseUrlFor('postgres'));
-  await work(database.withoutPlugins()).finally(() => pool.end());
+  return work(database.withoutPlugins()).finally(() => pool.end());
 }
 
-export function createDatabaseIfMissing(name: string, template = 'template0') {
-  return asAdministrator(async (database) => {
-    const existing = await sql`select from pg_database where datname = ${name}`.execute(database);
-    if (existing.rows.length > 0) return;
-    await sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`.execute(database);
-  });
+export async function databaseExists(name: string) {
+  const { rows } = await asAdministrator((database) =>
+    sql`select from pg_database where datname = ${name}`.execute(database),
+  );
+  return rows.length > 0;
 }
 
-export function dropDatabase(name: string) {
-  return asAdministrator((database) =>
+export async function createDatabaseIfMissing(name: string, template = 'template0') {
+  if (await databaseExists(name)) return;
+  await asAdministrator((database) =>
+    sql`create database ${sql.id(name)} template ${sql.id(template)} encoding 'UTF8'`.execute(database),
+  );
+}
+
+export async function dropDatabase(name: string) {
+  await asAdministrator((database) =>
     sql`drop database if exists ${sql.id(name)} with (force)`.execute(database),
   );
 }
