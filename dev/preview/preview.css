@@ -11,3 +11,28 @@ textarea {
   background: #f5efe4;
   font-size: 16px;
 }
+
+/* Plus Jakarta Sans has no Cyrillic. A phone falls back to its own sans-serif, and a browser to a serif. */
+@font-face {
+  font-family: PlusJakartaSans_400Regular;
+  src: local('Arial'), local('Liberation Sans');
+  unicode-range: U+400-4FF;
+}
+
+@font-face {
+  font-family: PlusJakartaSans_500Medium;
+  src: local('Arial'), local('Liberation Sans');
+  unicode-range: U+400-4FF;
+}
+
+@font-face {
+  font-family: PlusJakartaSans_700Bold;
+  src: local('Arial Bold'), local('Liberation Sans Bold');
+  unicode-range: U+400-4FF;
+}
+
+@font-face {
+  font-family: PlusJakartaSans_800ExtraBold;
+  src: local('Arial Bold'), local('Liberation Sans Bold');
+  unicode-range: U+400-4FF;
+}

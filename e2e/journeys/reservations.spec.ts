@@ -91,13 +91,13 @@ test('a hotel desk runs a three-night stay', async ({ page, phone, t }) => {
   await phone.signIn(cafe.staff.email);
   await phone.tap(t('navigation.reservations'), 'tab');
 
-  await phone.tap(t('reservations.showTimeline'));
+  await phone.tap(t('reservations.views.timeline'), 'radio');
   await phone.text(t('reservations.free')).click();
   await phone.type(t('reservations.guestName'), 'Anna Weber');
   await phone.tap(t('common.increase', { label: t('reservations.nightCount') }));
   await phone.tap(t('common.increase', { label: t('reservations.nightCount') }));
   await phone.tap(t('common.save'));
-  await phone.tap(t('reservations.showList'));
+  await phone.tap(t('reservations.views.list'), 'radio');
   await expect(phone.text(t('reservations.phases.arriving'))).toBeVisible();
   await phone.tap(t('reservations.moves.checked_in'));
   await expect(phone.text(t('reservations.statuses.checked_in'))).toBeVisible();

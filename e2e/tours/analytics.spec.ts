@@ -35,6 +35,8 @@ test('analytics in the demo business', async ({ page, phone, snap, t }) => {
   await snap('analytics-sales');
   await openReport('team');
   await snap('analytics-team');
+  await phone.open('/rewards/expiring');
+  await snap('rewards-expiring');
 });
 
 test('analytics in a new business', async ({ phone, snap, t }) => {

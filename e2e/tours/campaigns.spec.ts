@@ -76,10 +76,13 @@ test('campaigns at the counter', async ({ phone, snap, t }) => {
   await Promise.all([createBonus(cafe), createDiscount(cafe), createCampaign(cafe)]);
   await phone.signIn(cafe.staff.email);
   await phone.tap(t('navigation.scan'), 'tab');
-  await phone.showToCamera((await createCard(cafe)).code);
+  const card = await createCard(cafe);
+  await phone.showToCamera(card.code);
   await snap('campaigns-scan');
   await phone.tap(t('stamps.add', { count: 1 }));
   await snap('campaigns-stamped');
+  await phone.open(`/cards/${card.id}`);
+  await snap('campaigns-card-history');
 
   await phone.open(`/orders/${(await createOrder(cafe)).id}`);
   await snap('campaigns-order');

@@ -13,11 +13,11 @@ test('feedback in the demo business', async ({ phone, snap, t }) => {
   await phone.tap(t('analyses.run'));
   await snap('feedback-choose-form');
   await phone.tap(t('common.close'));
-  await phone.tap(t('common.dayCount', { count: 30 }));
-  await snap('feedback-period');
+  await phone.tap(`${t('common.branch')}: ${t('common.allBranches')}`);
+  await snap('feedback-branches');
   await phone.tap(t('common.close'));
 
-  await phone.tap(t('feedbackForms.title'));
+  await phone.open('/feedback/forms');
   await snap('forms');
   await phone.text('Ziyarətdən sonra').click();
   await snap('forms-builder');

@@ -3,7 +3,7 @@ import { bodyOf, createCafe, createCard, demoClient, test } from '../support';
 test('loyalty in the demo business', async ({ phone, snap, t }) => {
   await phone.signInToDemo('owner');
   await snap('home');
-  await phone.tap(t('navigation.currentBranch', { name: 'İçərişəhər' }));
+  await phone.tap(`${t('common.branch')}: İçərişəhər`);
   await snap('home-branch-picker');
   await phone.tap(t('common.close'));
   await phone.tap(t('navigation.more'), 'tab');

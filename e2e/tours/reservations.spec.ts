@@ -11,11 +11,14 @@ test('reservations in the demo business', async ({ page, phone, snap, t }) => {
   await phone.open('/reservations');
   await snap('reservations');
   await snapFurtherDown('reservations-scrolled', 700);
-  await phone.tap(t('reservations.showTimeline'));
+  await phone.tap(t('reservations.views.timeline'), 'radio');
   await snap('reservations-timeline');
   await snapFurtherDown('reservations-timeline-rooms', 600);
+  await phone.tap(t('common.search'));
+  await snap('reservations-search-blank');
   await phone.type(t('reservations.search'), 'aysel');
   await snap('reservations-search');
+  await phone.tap(t('common.back'));
   await phone.tap(t('reservations.walkIn'));
   await snap('reservations-walk-in');
   await phone.tap(t('common.back'));
@@ -47,7 +50,7 @@ test('reservations with nothing yet', async ({ phone, snap, t }) => {
   await phone.signIn((await createCafe()).manager.email);
   await phone.tap(t('navigation.reservations'), 'tab');
   await snap('reservations-empty');
-  await phone.tap(t('reservations.showTimeline'));
+  await phone.tap(t('reservations.views.timeline'), 'radio');
   await snap('reservations-timeline-empty');
   await phone.open('/reservations/requests');
   await snap('reservations-requests-empty');

@@ -29,7 +29,7 @@ describe('groups', () => {
     await openApp(cafe.manager, '/groups/new');
     await screen.findByText('2 customers');
 
-    await type('Stamps ever collected, at least', '3');
+    await type('Minimum stamps ever collected', '3');
 
     expect(await screen.findByText('1 customer')).toBeOnTheScreen();
     expect(screen.queryByText('Aysel Quliyeva')).toBeNull();
@@ -117,7 +117,7 @@ describe('the editor', () => {
     await pickOnClock('Start: date', '2080-01-01');
     await tap('Publish');
 
-    expect(await screen.findByText('The end must come after the start.')).toBeOnTheScreen();
+    expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
   });
 
   it('rewords a running campaign and changes nothing else', async () => {

@@ -103,7 +103,7 @@ describe('export', () => {
     await openApp(cafe.manager, '/exports', { documents: { shareCsv } });
 
     await tap(/Orders/, 'radio');
-    await tap('7 days', 'tab');
+    await tap('7 days', 'radio');
     await tap('Export and share');
 
     await waitFor(() => expect(shareCsv).toHaveBeenCalled());

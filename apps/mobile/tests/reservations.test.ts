@@ -55,6 +55,7 @@ describe('the day', () => {
     await createReservation(cafe, dinner);
     await openApp(cafe.staff, '/reservations');
 
+    await tap('Search');
     await type('Name or phone', 'rashad');
 
     expect(await screen.findByText('Rəşad Məmmədov')).toBeOnTheScreen();
@@ -66,7 +67,7 @@ describe('the day', () => {
     await openApp(cafe.staff, '/reservations');
     await pickOnClock('Choose a date', farOff);
 
-    await tap('Show the timeline');
+    await tap('Timeline', 'radio');
     await tap('Book T1 at 17:00');
 
     expect(await screen.findByLabelText('End: time')).toHaveAccessibilityValue({ text: '18:00' });
@@ -182,10 +183,10 @@ describe('a reservation', () => {
 
 describe('resources', () => {
   it('lets a manager add a room', async () => {
-    await openApp((await createCafe()).manager, '/reservations');
+    await openApp((await createCafe()).manager, '/more');
 
     await tap('Tables, rooms and services');
-    await tap('Add the first');
+    await tap('Add the first one');
     await tap('Room', 'radio');
     await type('Name', '204');
     await tap('Save');
@@ -200,16 +201,16 @@ describe('resources', () => {
 
     await tap(/T1/);
     await type('Name', 'T9');
-    await tap('Remove');
+    await tap('Delete T1');
     await tap('Delete');
 
     expect(await screen.findByText('No tables, rooms or services yet')).toBeOnTheScreen();
   });
 
   it("doesn't offer them to staff", async () => {
-    await openApp((await createCafe()).staff, '/reservations');
+    await openApp((await createCafe()).staff, '/more');
 
-    await screen.findByText('Nothing booked for this day');
+    await screen.findByText('Menu');
 
     expect(screen.queryByRole('button', { name: 'Tables, rooms and services' })).toBeNull();
   });

@@ -83,8 +83,8 @@ describe('choosing a logo', () => {
   });
 
   it.each([
-    ['a 6 MB file', Buffer.alloc(6 * 1024 * 1024), 'Choose a picture of at most 5 MB.'],
-    ['a text file named .jpg', Buffer.from('hello'), "That file isn't a JPEG or PNG picture."],
+    ['a 6 MB file', Buffer.alloc(6 * 1024 * 1024), 'Choose a photo of at most 5 MB.'],
+    ['a text file named .jpg', Buffer.from('hello'), "That file isn't a JPEG or PNG image."],
   ])('says what is wrong with %s', async (_name, bytes, message) => {
     await chooseLogo(pickedFile('logo.jpg', 'image/jpeg', bytes));
 

@@ -8,9 +8,9 @@ import { id, instant, instantInput, timeOfDay } from './values';
 
 export const campaignErrors = {
   ...pushErrors,
-  campaign_ends_before_start: { status: 422, message: 'The end must come after the start.' },
+  campaign_ends_before_start: { status: 422, message: 'The end must be after the start.' },
   campaign_needs_group: { status: 422, message: 'Choose a group.' },
-  campaign_end_passed: { status: 409, message: 'This end has already passed. Choose a later one.' },
+  campaign_end_passed: { status: 409, message: 'That end time has already passed. Choose a later one.' },
   campaign_ended: { status: 409, message: 'This campaign has ended.' },
   campaign_started: {
     status: 409,

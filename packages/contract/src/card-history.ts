@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { localizedTextSchema } from './languages';
 import { id, instant } from './values';
 
 export const cardEventSchema = z.object({
@@ -9,6 +10,9 @@ export const cardEventSchema = z.object({
   at: instant,
   localAt: z.string().nullable(),
   count: z.int().nullable(),
+  /** How many of those stamps a campaign gave. */
+  bonusCount: z.int().nullable(),
+  campaignTitle: localizedTextSchema.nullable(),
   rewardText: z.string().nullable(),
   branchName: z.string().nullable(),
   staffName: z.string().nullable(),

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { requiredText } from './values';
 
 export const imageErrors = {
-  image_too_large: { status: 413, message: 'Choose a picture of at most 5 MB.' },
-  image_too_many_pixels: { status: 413, message: 'Choose a picture of at most 50 megapixels.' },
-  image_unreadable: { status: 422, message: "That file isn't a JPEG or PNG picture." },
-  image_unknown: { status: 422, message: 'Upload this picture again.' },
+  image_too_large: { status: 413, message: 'Choose a photo of at most 5 MB.' },
+  image_too_many_pixels: { status: 413, message: 'Choose a photo of at most 50 megapixels.' },
+  image_unreadable: { status: 422, message: "That file isn't a JPEG or PNG image." },
+  image_unknown: { status: 422, message: 'Upload this photo again.' },
 };
 
 export const largestImageBytes = 5 * 1024 * 1024;

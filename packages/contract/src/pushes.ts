@@ -9,7 +9,7 @@ export const pushErrors = {
     message: 'Someone has just changed who this campaign is for. Check it and send again.',
   },
   push_not_set_up: { status: 409, message: "Push isn't set up on this server, so nothing was sent." },
-  push_needs_text: { status: 422, message: 'A push needs a title and a message in your default language.' },
+  push_needs_text: { status: 422, message: 'A push needs a title and a message in your main language.' },
   push_no_recipients: { status: 422, message: 'Nobody in this audience can receive a push.' },
 };
 

@@ -26,8 +26,20 @@ export const rewardSchema = z.object({
 });
 export type Reward = z.infer<typeof rewardSchema>;
 
-export const listedRewardSchema = rewardSchema.extend({ customerName: z.string() });
+export const listedRewardSchema = rewardSchema.extend({
+  customerName: z.string(),
+  customerPhone: z.string().nullable(),
+});
 export type ListedReward = z.infer<typeof listedRewardSchema>;
 
-export const rewardsQuery = pageQuery.extend({ status: z.enum(rewardStatuses).optional() });
+/** How near its expiry a reward must be for its holder to be worth reminding. */
+export const expiryNoticeDays = 7;
+
+export const rewardsQuery = pageQuery.extend({
+  status: z.enum(rewardStatuses).optional(),
+  /** Where the reward was earned. */
+  branchId: id.optional(),
+  /** Only those that analytics counts as about to expire, the soonest first. */
+  expiringSoon: z.stringbool().optional(),
+});
 export type RewardsQuery = z.infer<typeof rewardsQuery>;

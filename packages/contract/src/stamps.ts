@@ -11,7 +11,7 @@ export const stampErrors = {
   undo_reward_used: { status: 409, message: 'The reward from this stamp has been used. Undo that first.' },
   undo_target_lowered: {
     status: 409,
-    message: "The programme has needed fewer stamps since then, so this stamp can't be undone.",
+    message: "The stamps needed to fill a card have since been lowered, so this stamp can't be undone.",
   },
   undo_needs_manager: {
     status: 403,

@@ -35,6 +35,17 @@ it('multiplies the stamps and names the campaign', async () => {
   });
 });
 
+it("says in the card's history which campaign gave bonus stamps", async () => {
+  const cafe = await createCafe();
+  const bonus = await createBonus(cafe, { multiplier: 3 });
+  const card = await createCard(cafe);
+  await stampsGiven(cafe, card);
+
+  const history = await bodyOf(cafe.staff.get(`/cards/${card.id}/history`));
+
+  expect(history.items[0]).toMatchObject({ count: 3, bonusCount: 2, campaignTitle: bonus.title });
+});
+
 it('applies only the best of several', async () => {
   const cafe = await createCafe();
   for (const multiplier of [2, 3, 2]) await createBonus(cafe, { multiplier });

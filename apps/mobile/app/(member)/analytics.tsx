@@ -1,14 +1,16 @@
-import type { AnalyticsQuery } from '@mohur/contract';
+import { analyticsPeriods, type AnalyticsPeriod } from '@mohur/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BranchesReport } from '../../src/components/analytics/BranchesReport';
 import { CustomersReport } from '../../src/components/analytics/CustomersReport';
-import { BranchFilter, PeriodSwitch } from '../../src/components/analytics/Filters';
 import { OverviewReport } from '../../src/components/analytics/OverviewReport';
 import { SalesReport } from '../../src/components/analytics/SalesReport';
 import { TeamReport } from '../../src/components/analytics/TeamReport';
+import { ReportBranchPicker } from '../../src/components/branches/BranchPicker';
 import { withPermission } from '../../src/components/navigation/withPermission';
+import { PeriodSwitch } from '../../src/components/reports/PeriodSwitch';
 import { ChipTabs, Screen } from '../../src/components/ui';
+import { useReportBranch } from '../../src/hooks/branch-choice';
 import { useMembership } from '../../src/hooks/membership';
 
 const reportNames = ['overview', 'branches', 'customers', 'sales', 'team'] as const;
@@ -17,26 +19,14 @@ function AnalyticsScreen() {
   const { t } = useTranslation();
   const { branches } = useMembership();
   const [report, setReport] = useState<(typeof reportNames)[number]>('overview');
-  const [filters, setFilters] = useState<AnalyticsQuery>({ days: 30 });
-
-  const hasSeveralBranches = branches.length > 1;
-  const offeredReports = reportNames.filter((name) => hasSeveralBranches || name !== 'branches');
-  const isComparing = report === 'branches';
-  const branch = hasSeveralBranches ? branches.find(({ id }) => id === filters.branchId) : branches[0];
+  const [days, setDays] = useState<AnalyticsPeriod>(30);
+  const filters = { days, branchId: useReportBranch()?.id };
+  const offeredReports = reportNames.filter((name) => branches.length > 1 || name !== 'branches');
 
   return (
     <Screen
       title={t('analytics.title')}
-      subtitle={branch && !isComparing ? branch.name : t('common.allMyBranches')}
-      action={
-        hasSeveralBranches &&
-        !isComparing && (
-          <BranchFilter
-            value={filters.branchId}
-            onChange={(branchId) => setFilters({ ...filters, branchId })}
-          />
-        )
-      }
+      action={report !== 'branches' && <ReportBranchPicker />}
       toolbar={
         <ChipTabs
           choices={offeredReports.map((name) => ({ value: name, label: t(`analytics.reports.${name}`) }))}
@@ -44,10 +34,10 @@ function AnalyticsScreen() {
           onChange={setReport}
         />
       }
-      footer={<PeriodSwitch value={filters.days} onChange={(days) => setFilters({ ...filters, days })} />}
+      footer={<PeriodSwitch periods={analyticsPeriods} value={days} onChange={setDays} />}
     >
       {report === 'overview' && <OverviewReport filters={filters} />}
-      {report === 'branches' && <BranchesReport days={filters.days} />}
+      {report === 'branches' && <BranchesReport days={days} />}
       {report === 'customers' && <CustomersReport filters={filters} />}
       {report === 'sales' && <SalesReport filters={filters} />}
       {report === 'team' && <TeamReport filters={filters} />}

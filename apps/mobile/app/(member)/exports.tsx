@@ -1,17 +1,19 @@
 import type { ExportKind, ExportQuery } from '@mohur/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ExportBranchChips, ExportPeriodChips } from '../../src/components/exports/ExportFilters';
+import { ReportBranchPicker } from '../../src/components/branches/BranchPicker';
 import { ExportKinds } from '../../src/components/exports/ExportKinds';
+import { ExportPeriod } from '../../src/components/exports/ExportPeriod';
 import { withPermission } from '../../src/components/navigation/withPermission';
 import { Button, Caption, Screen, ScrollBody } from '../../src/components/ui';
+import { useReportBranch } from '../../src/hooks/branch-choice';
 import { useShareExport } from '../../src/hooks/exports';
 import { useIsOffline } from '../../src/stores/offline';
 
 function ExportScreen() {
   const { t } = useTranslation();
   const [kind, setKind] = useState<ExportKind>('customers');
-  const [branchId, setBranchId] = useState<string>();
+  const branchId = useReportBranch()?.id;
   const [days, setDays] = useState<ExportQuery['days']>();
   const sharing = useShareExport();
   const isOffline = useIsOffline();
@@ -19,10 +21,10 @@ function ExportScreen() {
   return (
     <Screen
       title={t('exporting.title')}
-      toolbar={<ExportBranchChips branchId={branchId} onChange={setBranchId} />}
+      action={<ReportBranchPicker />}
       footer={
         <>
-          <ExportPeriodChips kind={kind} days={days} onChange={setDays} />
+          <ExportPeriod kind={kind} days={days} onChange={setDays} />
           <Button
             label={t(sharing.isPending ? 'exporting.preparing' : 'exporting.share')}
             icon="share-outline"

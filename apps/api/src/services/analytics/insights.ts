@@ -1,4 +1,4 @@
-import { absenceDays, type Insight } from '@mohur/contract';
+import { absenceDays, expiryNoticeDays, type Insight } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
 import { addTime } from '../../support/time';
@@ -8,7 +8,6 @@ import type { Scope } from './scope';
 import { periodSlices, sliceTable } from './slices';
 
 const mostInsights = 3;
-const expiryNoticeDays = 7;
 
 // Each rule asks for enough events that chance alone is an unlikely cause.
 const notableRatingFall = { stars: 0.3, ratings: 5 };

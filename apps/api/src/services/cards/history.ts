@@ -44,7 +44,7 @@ const latestFirst: Ordering = {
 
 function presentEvent(
   member: Member,
-  event: EventRow & { staffName: string | null },
+  event: EventRow & Pick<CardEvent, 'staffName' | 'bonusCount' | 'campaignTitle'>,
   now: Instant,
 ): CardEvent {
   const branch = member.allBranches.find(({ id }) => id === event.branchId);
@@ -54,6 +54,7 @@ function presentEvent(
     localAt: branch ? wallTimeAt(event.at, branch.timezone) : null,
     branchName: isOwn ? branch.name : null,
     staffName: isOwn ? event.staffName : null,
+    campaignTitle: isOwn ? event.campaignTitle : null,
     atAnotherBranch: branch !== undefined && !isOwn,
     canUndo: isOwn && event.reversible && mayUndo(member, event, now),
   };
@@ -69,8 +70,10 @@ export async function listCardHistory(
   const events = context.database
     .selectFrom(eventsOf(card.id).as('events'))
     .leftJoin('staff', 'staff.id', 'events.staffId')
+    .leftJoin('stamps', 'stamps.id', 'events.subjectId')
+    .leftJoin('campaigns', 'campaigns.id', 'stamps.campaignId')
     .selectAll('events')
-    .select('staff.displayName as staffName');
+    .select(['staff.displayName as staffName', 'stamps.bonusCount', 'campaigns.title as campaignTitle']);
   const page = await readPage(events, query, latestFirst);
   return { ...page, items: page.items.map((event) => presentEvent(member, event, context.clock())) };
 }

@@ -1,10 +1,19 @@
-import type { Instant, ListedReward, Page, Reward, RewardsQuery, RewardStatus } from '@mohur/contract';
+import {
+  expiryNoticeDays,
+  type Instant,
+  type ListedReward,
+  type Page,
+  type Reward,
+  type RewardsQuery,
+  type RewardStatus,
+} from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import type { Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
+import { requireBranch, type Actor } from '../../support/access';
+import { newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
+import { addTime } from '../../support/time';
 import { runsAtAny } from '../programs/read';
 import { isOverdue } from './expire';
 
@@ -47,6 +56,11 @@ export async function readCardRewards(database: Database, actor: Actor, cardId: 
   return rewards.map((reward) => hideOtherBranch(actor, reward));
 }
 
+const isEarnedAt = (branchIds: string[]) => sql<boolean>`earned_branch_id = any(${branchIds})`;
+
+const isAboutToExpire = (now: Instant) =>
+  sql<boolean>`(used_at is null and expires_at > ${now} and expires_at <= ${addTime(now, { days: expiryNoticeDays })})`;
+
 export async function listRewards(
   context: Context,
   actor: Actor,
@@ -55,11 +69,14 @@ export async function listRewards(
   const now = context.clock();
   let rewards = selectRewards(context.database, actor, now)
     .innerJoin('customers', 'customers.id', 'rewards.customerId')
-    .select('customers.displayName as customerName')
+    .select(['customers.displayName as customerName', 'customers.phone as customerPhone'])
     .where('customers.erasedAt', 'is', null)
     .where(runsAtAny('rewards.programId', actor.branchIds));
   if (query.status) rewards = rewards.where(statusAt(now), '=', query.status);
+  if (query.branchId) rewards = rewards.where(isEarnedAt([requireBranch(actor, query.branchId).id]));
+  if (query.expiringSoon) rewards = rewards.where(isEarnedAt(actor.branchIds)).where(isAboutToExpire(now));
 
-  const page = await readPage(rewards, query, newestFirst('rewards.issuedAt'));
+  const order = query.expiringSoon ? oldestFirst('rewards.expiresAt') : newestFirst('rewards.issuedAt');
+  const page = await readPage(rewards, query, order);
   return { ...page, items: page.items.map((reward) => hideOtherBranch(actor, reward)) };
 }

@@ -37,12 +37,17 @@ export default function MoreScreen() {
               href: '/campaigns',
               permission: 'campaigns.manage',
             },
-
             {
               label: t('feedback.title'),
               icon: 'chatbubbles-outline',
               href: '/feedback',
               permission: 'feedback.view',
+            },
+            {
+              label: t('feedbackForms.title'),
+              icon: 'document-text-outline',
+              href: '/feedback/forms',
+              permission: 'forms.manage',
             },
             {
               label: t('analytics.title'),
@@ -56,6 +61,12 @@ export default function MoreScreen() {
           title={t('navigation.business')}
           rows={[
             { label: t('menu.title'), icon: 'restaurant-outline', href: '/menu', permission: 'menu.view' },
+            {
+              label: t('resources.title'),
+              icon: 'grid-outline',
+              href: '/resources',
+              permission: 'resources.manage',
+            },
             {
               label: t('business.title'),
               icon: 'storefront-outline',
@@ -81,7 +92,6 @@ export default function MoreScreen() {
               href: '/exports',
               permission: 'exports.run',
             },
-
             {
               label: t('activity.title'),
               icon: 'time-outline',

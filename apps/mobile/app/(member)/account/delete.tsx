@@ -26,6 +26,7 @@ export default function DeleteAccountScreen() {
       form={form}
       save={deletion}
       submitLabel={t('account.delete')}
+      isDestructive
       shouldSave={confirmDeletion}
       onSaved={haptics.success}
     >

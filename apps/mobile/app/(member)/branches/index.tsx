@@ -12,7 +12,7 @@ function BranchesScreen() {
   return (
     <Screen
       title={t('common.branches')}
-      action={<AddButton href="/branches/new" label={t('branches.add')} />}
+      footer={branches.data?.length !== 0 && <AddButton href="/branches/new" label={t('branches.add')} />}
     >
       <PagedList
         query={branches}

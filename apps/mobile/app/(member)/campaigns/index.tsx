@@ -19,7 +19,7 @@ function CampaignsScreen() {
   return (
     <Screen
       title={t('campaigns.title')}
-      action={<AddButton href="/campaigns/new" label={t('campaigns.add')} />}
+      footer={campaigns.data?.length !== 0 && <AddButton href="/campaigns/new" label={t('campaigns.add')} />}
       toolbar={<ChipTabs choices={choices} value={status} onChange={setStatus} />}
     >
       <PagedList

@@ -15,7 +15,7 @@ function NewCampaignScreen() {
 
   if (!branch) return <NoBranch title={t('campaigns.add')} />;
   if (!template) return <TemplateChooser onChoose={(chosen) => router.setParams({ template: chosen })} />;
-  return <NewCampaign template={template} rule={ruleFor(template, link)} />;
+  return <NewCampaign template={template} rule={ruleFor(template, link)} branchId={link.branchId} />;
 }
 
 export default withPermission('campaigns.manage', NewCampaignScreen);

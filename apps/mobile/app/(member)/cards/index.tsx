@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardRow } from '../../../src/components/cards/CardRow';
@@ -7,6 +7,7 @@ import { useCards } from '../../../src/hooks/cards';
 
 export default function CardsScreen() {
   const { t } = useTranslation();
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
   const [search, setSearch] = useState('');
   const cards = useCards(search);
 
@@ -22,8 +23,10 @@ export default function CardsScreen() {
   return (
     <Screen
       title={t('cards.title')}
-      action={<AddButton href="/cards/new" label={t('cards.join')} />}
-      toolbar={<SearchBar label={t('cards.search')} onSearch={setSearch} />}
+      toolbar={<SearchBar autoFocus={focus === 'search'} label={t('cards.search')} onSearch={setSearch} />}
+      footer={
+        (search !== '' || cards.data?.length !== 0) && <AddButton href="/cards/new" label={t('cards.join')} />
+      }
     >
       <PagedList
         query={cards}

@@ -1,6 +1,5 @@
-import { router } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportBranchPicker } from '../../../src/components/branches/BranchPicker';
 import { AnalyseControls } from '../../../src/components/feedback/AnalyseControls';
 import { InboxFilterChips } from '../../../src/components/feedback/InboxFilterChips';
 import { InboxSummary } from '../../../src/components/feedback/InboxSummary';
@@ -8,19 +7,14 @@ import { NoForms } from '../../../src/components/feedback/NoForms';
 import { NoResponses } from '../../../src/components/feedback/NoResponses';
 import { ResponseRow } from '../../../src/components/feedback/ResponseRow';
 import { withPermission } from '../../../src/components/navigation/withPermission';
-import { Button, PagedList, Screen, ScrollBody } from '../../../src/components/ui';
-import {
-  useFeedbackForms,
-  useResponses,
-  useResponseSummary,
-  type InboxFilters,
-} from '../../../src/hooks/feedback';
-import { useCan } from '../../../src/hooks/membership';
+import { periodsAndAllTime, PeriodSwitch } from '../../../src/components/reports/PeriodSwitch';
+import { PagedList, Screen, ScrollBody } from '../../../src/components/ui';
+import { useFeedbackForms, useResponses, useResponseSummary } from '../../../src/hooks/feedback';
+import { useInboxFilters } from '../../../src/hooks/inbox-filters';
 
 function InboxScreen() {
   const { t } = useTranslation();
-  const canManageForms = useCan('forms.manage');
-  const [filters, setFilters] = useState<InboxFilters>({ days: 30 });
+  const { filters, choices, isNarrowed, change, clear } = useInboxFilters();
   const forms = useFeedbackForms();
   const responses = useResponses(filters);
   const summary = useResponseSummary(filters);
@@ -39,28 +33,28 @@ function InboxScreen() {
   return (
     <Screen
       title={t('feedback.title')}
-      action={
-        canManageForms && (
-          <Button
-            compact
-            variant="secondary"
-            label={t('feedbackForms.title')}
-            onPress={() => router.push('/feedback/forms')}
+      action={<ReportBranchPicker />}
+      footer={
+        <>
+          <PeriodSwitch
+            periods={periodsAndAllTime}
+            value={choices.days}
+            onChange={(days) => change({ days })}
           />
-        )
+          {forms.data && <AnalyseControls forms={forms.data} filters={filters} />}
+        </>
       }
-      footer={forms.data && <AnalyseControls forms={forms.data} filters={filters} />}
     >
       <PagedList
         query={{ ...responses, refetch }}
         header={
           <>
-            <InboxFilterChips forms={forms.data ?? []} filters={filters} onChange={setFilters} />
+            <InboxFilterChips forms={forms.data ?? []} choices={choices} onChange={change} />
             {summary.data && <InboxSummary summary={summary.data} />}
           </>
         }
         renderItem={(response) => <ResponseRow response={response} />}
-        empty={<NoResponses filters={filters} onChange={setFilters} />}
+        empty={<NoResponses isNarrowed={isNarrowed} onShowAll={clear} />}
       />
     </Screen>
   );

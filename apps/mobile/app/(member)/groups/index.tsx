@@ -11,7 +11,10 @@ function GroupsScreen() {
   const groups = useGroups();
 
   return (
-    <Screen title={t('groups.title')} action={<AddButton href="/groups/new" label={t('groups.add')} />}>
+    <Screen
+      title={t('groups.title')}
+      footer={groups.data?.length !== 0 && <AddButton href="/groups/new" label={t('groups.add')} />}
+    >
       <PagedList
         query={groups}
         renderItem={(group) => <GroupRow group={group} onPress={() => router.push(`/groups/${group.id}`)} />}

@@ -1,10 +1,9 @@
 import { staffStatuses, type StaffStatus } from '@mohur/contract';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { withPermission } from '../../../src/components/navigation/withPermission';
 import { MemberRow } from '../../../src/components/team/MemberRow';
-import { Button, ChipTabs, EmptyState, PagedList, Screen } from '../../../src/components/ui';
+import { AddButton, ChipTabs, EmptyState, PagedList, Screen } from '../../../src/components/ui';
 import { useTeam } from '../../../src/hooks/team';
 
 function TeamScreen() {
@@ -20,13 +19,7 @@ function TeamScreen() {
     <Screen
       title={t('team.title')}
       toolbar={<ChipTabs choices={filters} value={status} onChange={setStatus} />}
-      footer={
-        <Button
-          icon="person-add-outline"
-          label={t('team.invite')}
-          onPress={() => router.push('/team/invite')}
-        />
-      }
+      footer={<AddButton href="/team/invite" label={t('team.invite')} />}
     >
       <PagedList
         query={team}

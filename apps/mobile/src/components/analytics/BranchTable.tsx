@@ -79,7 +79,7 @@ export function BranchTable({ branches, sorting, onSort }: Props) {
     <Panel style={styles.table}>
       <View style={styles.names}>
         <View style={cell}>
-          <Caption>{t('analytics.branch')}</Caption>
+          <Caption>{t('common.branch')}</Caption>
         </View>
         {rows.map(({ branchId, name }) => (
           <View key={branchId} style={[cell, styles.ruled]}>

@@ -1,7 +1,7 @@
 import { absenceDays, type AnalyticsQuery, type CustomerAnalytics } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useCustomerAnalytics } from '../../hooks/analytics';
-import { Button, Caption, Panel, QueryView, ScrollBody, Section, Text } from '../ui';
+import { Button, Caption, EmptyState, Panel, QueryView, ScrollBody, Section, Text } from '../ui';
 import { countLook } from './figures';
 import { ShareBars } from './ShareBars';
 import { TrendPanel } from './TrendPanel';
@@ -9,8 +9,8 @@ import { openWinBackCampaign } from './win-back';
 
 const recencies = [
   { key: 'active', color: 'success' },
-  { key: 'atRisk', color: 'danger' },
-  { key: 'inactive', color: 'secondary' },
+  { key: 'atRisk', color: 'secondary' },
+  { key: 'inactive', color: 'danger' },
 ] as const;
 
 const funnelSteps = [
@@ -84,21 +84,29 @@ export function CustomersReport({ filters }: { filters: AnalyticsQuery }) {
   return (
     <ScrollBody onRefresh={query.refetch}>
       <QueryView query={query}>
-        {({ returning, recency, programs }) => (
-          <>
-            <TrendPanel
-              key={`${filters.days} ${filters.branchId}`}
-              name="returningCustomers"
-              look={countLook}
-              total={returning.total}
-              previous={returning.previous}
-              days={runningTotals(returning.series)}
-              note={t('analytics.runningTotal')}
+        {({ returning, recency, programs }) =>
+          Object.values(recency).every((count) => count === 0) ? (
+            <EmptyState
+              icon="people-outline"
+              title={t('cards.noCustomers')}
+              message={t('analytics.noCustomers')}
             />
-            <Recency recency={recency} branchId={filters.branchId} />
-            <ProgramFunnels programs={programs} />
-          </>
-        )}
+          ) : (
+            <>
+              <TrendPanel
+                key={`${filters.days} ${filters.branchId}`}
+                name="returningCustomers"
+                look={countLook}
+                total={returning.total}
+                previous={returning.previous}
+                days={runningTotals(returning.series)}
+                note={t('analytics.runningTotal')}
+              />
+              <Recency recency={recency} branchId={filters.branchId} />
+              <ProgramFunnels programs={programs} />
+            </>
+          )
+        }
       </QueryView>
     </ScrollBody>
   );

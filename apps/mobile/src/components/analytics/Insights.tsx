@@ -1,8 +1,9 @@
-import type { Insight } from '@mohur/contract';
+import type { AnalyticsQuery, Insight } from '@mohur/contract';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../i18n';
 import { formatNumber } from '../../lib/format';
+import { openTab } from '../../lib/navigation';
 import { colors, radius, space } from '../../theme';
 import { Caption, Column, Icon, Text, Touchable, type IconName } from '../ui';
 import { formatPercent, formatRating } from './figures';
@@ -14,7 +15,7 @@ interface Advice {
   act: () => void;
 }
 
-function adviceFor(insight: Insight, branchId?: string): Advice {
+function adviceFor(insight: Insight, { days, branchId }: AnalyticsQuery): Advice {
   switch (insight.kind) {
     case 'inactiveCustomers':
       return {
@@ -29,7 +30,7 @@ function adviceFor(insight: Insight, branchId?: string): Advice {
           before: formatRating(insight.previousRating),
           now: formatRating(insight.rating),
         }),
-        act: () => router.push('/feedback'),
+        act: () => router.push({ pathname: '/feedback', params: { days, lowRating: 'true' } }),
       };
     case 'branchSlowed':
       return {
@@ -44,23 +45,23 @@ function adviceFor(insight: Insight, branchId?: string): Advice {
       return {
         icon: 'calendar-outline',
         finding: i18n.t('insights.frequentNoShows', { percent: formatPercent(insight.rate) }),
-        act: () => router.navigate('/reservations'),
+        act: () => openTab('/reservations'),
       };
     case 'rewardsExpiring':
       return {
         icon: 'gift-outline',
         finding: i18n.t('insights.rewardsExpiring', { ...insight, shown: formatNumber(insight.count) }),
-        act: () => router.push('/rewards'),
+        act: () => router.push('/rewards/expiring'),
       };
   }
 }
 
-export function Insights({ insights, branchId }: { insights: Insight[]; branchId?: string }) {
+export function Insights({ insights, filters }: { insights: Insight[]; filters: AnalyticsQuery }) {
   if (insights.length === 0) return null;
   return (
     <View style={styles.card}>
       {insights.map((insight, index) => {
-        const { icon, finding, act } = adviceFor(insight, branchId);
+        const { icon, finding, act } = adviceFor(insight, filters);
         return (
           <Touchable key={insight.kind} onPress={act} style={[styles.row, index > 0 && styles.ruled]}>
             <Icon name={icon} color="secondaryOnNavy" size={22} />

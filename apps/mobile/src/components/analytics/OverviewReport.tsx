@@ -1,9 +1,9 @@
 import type { Analytics, AnalyticsQuery } from '@mohur/contract';
-import { router } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAnalytics } from '../../hooks/analytics';
+import { openTab } from '../../lib/navigation';
 import { space } from '../../theme';
 import { EmptyState, FigureGrid, QueryView, Section } from '../ui';
 import { bodyPadding, usePullToRefresh } from '../ui/scrolling';
@@ -41,7 +41,7 @@ export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
                 action={{
                   label: t('home.scan'),
                   icon: 'scan-outline',
-                  onPress: () => router.navigate('/scan'),
+                  onPress: () => openTab('/scan'),
                 }}
               />
             ) : (
@@ -54,7 +54,7 @@ export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
                 days={analytics.series.map((day) => ({ date: day.date, value: day[charted] }))}
               />
             )}
-            <Insights insights={analytics.insights} branchId={filters.branchId} />
+            <Insights insights={analytics.insights} filters={filters} />
             {!isQuiet(analytics) && (
               <Section title={t('analytics.allFigures')}>
                 <FigureGrid>

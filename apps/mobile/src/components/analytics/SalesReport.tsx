@@ -2,7 +2,7 @@ import type { AnalyticsQuery, SalesAnalytics } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useSalesAnalytics } from '../../hooks/analytics';
 import { useLocalize, useMoney } from '../../hooks/wording';
-import { Notice, Panel, QueryView, ScrollBody, Section } from '../ui';
+import { Caption, EmptyState, Notice, Panel, QueryView, ScrollBody, Section } from '../ui';
 import { BusiestHours } from './BusiestHours';
 import { ShareBars } from './ShareBars';
 
@@ -23,6 +23,7 @@ function BestSellers({ products }: Pick<SalesAnalytics, 'products'>) {
         <Notice message={t('analytics.noSales')} />
       ) : (
         <Panel>
+          <Caption>{t('analytics.bestSellersHint')}</Caption>
           <ShareBars shares={shares} />
         </Panel>
       )}
@@ -31,16 +32,25 @@ function BestSellers({ products }: Pick<SalesAnalytics, 'products'>) {
 }
 
 export function SalesReport({ filters }: { filters: AnalyticsQuery }) {
+  const { t } = useTranslation();
   const query = useSalesAnalytics(filters);
   return (
     <ScrollBody onRefresh={query.refetch}>
       <QueryView query={query}>
-        {({ hours, products }) => (
-          <>
-            <BusiestHours hours={hours} />
-            <BestSellers products={products} />
-          </>
-        )}
+        {({ hours, products }) =>
+          hours.every(({ orders, stamps }) => orders + stamps === 0) ? (
+            <EmptyState
+              icon="receipt-outline"
+              title={t('analytics.nothingInPeriod')}
+              message={t('analytics.noTrade')}
+            />
+          ) : (
+            <>
+              <BusiestHours hours={hours} />
+              <BestSellers products={products} />
+            </>
+          )
+        }
       </QueryView>
     </ScrollBody>
   );

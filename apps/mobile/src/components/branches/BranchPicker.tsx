@@ -1,62 +1,50 @@
-import { useState } from 'react';
+import type { BranchSummary } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useActiveBranches, useCurrentBranch } from '../../hooks/membership';
-import { usePreferences } from '../../stores/preferences';
-import { colors, radius, sizes, space } from '../../theme';
-import { Icon, OptionRow, RowGroup, Sheet, Text, Touchable } from '../ui';
+import { useChooseBranch, useReportBranch } from '../../hooks/branch-choice';
+import { useActiveBranches, useCurrentBranch, useMembership } from '../../hooks/membership';
+import { ChoicePill, type Choice } from '../ui';
 
+type BranchChoice = Choice<string | undefined>;
+
+const choiceOf = ({ id, name }: BranchSummary): BranchChoice => ({
+  value: id,
+  label: name,
+  icon: 'location-outline',
+});
+
+/** For a screen that works at one branch. */
 export function BranchPicker() {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
   const branches = useActiveBranches();
   const current = useCurrentBranch();
+  const choose = useChooseBranch();
   if (!current) return null;
 
-  function choose(branchId: string) {
-    usePreferences.setState({ branchId });
-    setIsOpen(false);
-  }
-
   return (
-    <>
-      <Touchable
-        aria-label={t('navigation.currentBranch', { name: current.name })}
-        onPress={() => setIsOpen(true)}
-        style={styles.pill}
-      >
-        <Text variant="label" numberOfLines={1}>
-          {current.name}
-        </Text>
-        <Icon name="chevron-down" size={16} />
-      </Touchable>
-      <Sheet title={t('navigation.chooseBranch')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {branches.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              icon="location-outline"
-              label={name}
-              selected={id === current.id}
-              onPress={() => choose(id)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
-    </>
+    <ChoicePill
+      label={t('common.branch')}
+      choices={branches.map(choiceOf)}
+      value={current.id}
+      onChange={choose}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  pill: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.tight,
-    maxWidth: '46%',
-    minHeight: sizes.target,
-    paddingLeft: 14,
-    paddingRight: 10,
-    borderRadius: radius.pill,
-    backgroundColor: colors.recessed,
-  },
-});
+/** For a report, which can also cover every branch, or a deactivated one. */
+export function ReportBranchPicker() {
+  const { t } = useTranslation();
+  const { branches } = useMembership();
+  const current = useReportBranch();
+  const choose = useChooseBranch();
+  if (branches.length < 2) return null;
+
+  const everyBranch: BranchChoice = { value: undefined, label: t('common.allBranches'), icon: 'map-outline' };
+  return (
+    <ChoicePill
+      label={t('common.branch')}
+      choices={[everyBranch, ...branches.map(choiceOf)]}
+      value={current?.id}
+      onChange={choose}
+    />
+  );
+}

@@ -7,25 +7,32 @@ import { valuesFrom, type TemplateName } from '../../lib/campaigns/templates';
 import { QueryScreen } from '../ui';
 import { CampaignForm } from './editor/CampaignForm';
 
-function FilledForm({ template, group }: { template: TemplateName; group?: ListedGroup }) {
+interface Props {
+  template: TemplateName;
+  /** The one branch to start with, in place of them all. */
+  branchId?: string;
+}
+
+function FilledForm({ template, branchId, group }: Props & { group?: ListedGroup }) {
   const { languages } = useMembership().business;
-  const branchIds = useActiveBranches().map((branch) => branch.id);
+  const activeIds = useActiveBranches().map((branch) => branch.id);
+  const branchIds = branchId && activeIds.includes(branchId) ? [branchId] : activeIds;
   const [values] = useState(() => valuesFrom(template, { languages, branchIds, group }));
   return <CampaignForm values={values} />;
 }
 
-function FormForRule({ template, rule }: { template: TemplateName; rule: GroupRule }) {
+function FormForRule({ rule, ...props }: Props & { rule: GroupRule }) {
   const { t } = useTranslation();
   const name = t(rule.inactiveDays ? 'campaignIdeas.absentGroup' : 'campaignIdeas.regularsGroup');
   const query = useGroupWithRule({ name, rule });
   return (
     <QueryScreen title={t('campaigns.add')} query={query}>
-      {(group) => <FilledForm template={template} group={group} />}
+      {(group) => <FilledForm {...props} group={group} />}
     </QueryScreen>
   );
 }
 
 /** The editor, filled in from a template. One with a `rule` first finds or makes that group. */
-export function NewCampaign({ template, rule }: { template: TemplateName; rule: GroupRule | null }) {
-  return rule ? <FormForRule template={template} rule={rule} /> : <FilledForm template={template} />;
+export function NewCampaign({ rule, ...props }: Props & { rule: GroupRule | null }) {
+  return rule ? <FormForRule {...props} rule={rule} /> : <FilledForm {...props} />;
 }

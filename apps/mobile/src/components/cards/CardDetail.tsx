@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCardHistory } from '../../hooks/cards';
 import { formatPhone } from '../../lib/format';
 import { showToast } from '../../stores/toast';
+import { CallButton } from '../customers/CallButton';
 import { CardRewards } from '../rewards/CardRewards';
 import { StampControls } from '../stamps/StampControls';
 import { Button, Inline, PagedList, Screen, Section } from '../ui';
@@ -28,7 +29,12 @@ export function CardDetail({ card, onRefresh }: { card: Card; onRefresh: () => P
   );
 
   return (
-    <Screen title={displayName} subtitle={phone ? formatPhone(phone) : undefined} footer={controls}>
+    <Screen
+      title={displayName}
+      subtitle={phone ? formatPhone(phone) : undefined}
+      action={phone ? <CallButton phone={phone} /> : null}
+      footer={controls}
+    >
       <PagedList
         query={{ ...history, refetch: () => Promise.all([history.refetch(), onRefresh()]) }}
         renderItem={(event) => <HistoryRow event={event} />}

@@ -1,6 +1,7 @@
 import type { CardEvent } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useLocalize } from '../../hooks/wording';
 import { dotted, formatDateTime, onPhoneClock } from '../../lib/format';
 import { Caption, Column, IconTile, Inline, Tag, Text } from '../ui';
 import { UndoButton } from './UndoButton';
@@ -15,6 +16,7 @@ const looks = {
 
 export function HistoryRow({ event }: { event: CardEvent }) {
   const { t } = useTranslation();
+  const localize = useLocalize();
   const when = formatDateTime(event.localAt ?? onPhoneClock(event.at));
   const where = event.atAnotherBranch ? t('cards.anotherBranch') : event.branchName;
 
@@ -25,6 +27,14 @@ export function HistoryRow({ event }: { event: CardEvent }) {
         <Text variant="label" style={event.undone && styles.undone}>
           {t(`cards.events.${event.kind}`, { count: event.count ?? 1, reward: event.rewardText })}
         </Text>
+        {event.bonusCount ? (
+          <Caption color="goldText">
+            {dotted(
+              t('cards.bonusStamps', { count: event.bonusCount }),
+              event.campaignTitle && localize(event.campaignTitle),
+            )}
+          </Caption>
+        ) : null}
         <Caption>{dotted(when, where)}</Caption>
         {event.staffName ? <Caption>{event.staffName}</Caption> : null}
       </Column>

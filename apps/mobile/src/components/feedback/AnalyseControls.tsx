@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnalyse, useFormTitle, type InboxFilters } from '../../hooks/feedback';
 import { haptics } from '../../lib/announcements';
-import { Button, IconButton, Inline, Row, RowGroup, Sheet } from '../ui';
+import { Button, Inline, Row, RowGroup, Sheet } from '../ui';
 
 /** Analyses the period and branch that the inbox shows. It asks for the form only when that isn't clear. */
 export function AnalyseControls({ forms, filters }: { forms: FeedbackForm[]; filters: InboxFilters }) {
@@ -31,16 +31,18 @@ export function AnalyseControls({ forms, filters }: { forms: FeedbackForm[]; fil
     <>
       <Inline gap="small">
         <Button
+          compact
           fill
-          icon="sparkles-outline"
+          variant="secondary"
+          label={t('analyses.past')}
+          onPress={() => router.push('/feedback/analyses')}
+        />
+        <Button
+          compact
+          fill
           label={t(analyse.isPending ? 'analyses.running' : 'analyses.run')}
           busy={analyse.isPending}
           onPress={() => (formInView ? start(formInView) : setIsChoosing(true))}
-        />
-        <IconButton
-          icon="time-outline"
-          label={t('analyses.past')}
-          onPress={() => router.push('/feedback/analyses')}
         />
       </Inline>
       <Sheet title={t('analyses.chooseForm')} isOpen={isChoosing} onClose={() => setIsChoosing(false)}>

@@ -15,6 +15,7 @@ interface Props<Values extends FieldValues, Output, Result> extends ScreenProps 
     mutate: (output: NoInfer<Output>) => void;
   };
   submitLabel?: string;
+  isDestructive?: boolean;
   /** Asked after validation. Saving goes ahead if it resolves to true. */
   shouldSave?: (output: Output) => Promise<boolean>;
   /** By default, says "Saved" and goes back. */
@@ -23,7 +24,7 @@ interface Props<Values extends FieldValues, Output, Result> extends ScreenProps 
 
 /** A form's screen and Save button, around a body that scrolls by itself. */
 export function FormFrame<Values extends FieldValues, Output, Result>(props: Props<Values, Output, Result>) {
-  const { form, save, submitLabel, shouldSave, onSaved, footer, children, ...frame } = props;
+  const { form, save, submitLabel, isDestructive, shouldSave, onSaved, footer, children, ...frame } = props;
   const { t } = useTranslation();
   const isUploadingPhoto = useIsMutating({ mutationKey: imageUploadKey }) > 0;
   const { isSubmitting } = useFormState({ control: form.control });
@@ -60,6 +61,7 @@ export function FormFrame<Values extends FieldValues, Output, Result>(props: Pro
           {footer}
           <Button
             label={submitLabel ?? t('common.save')}
+            variant={isDestructive ? 'danger' : 'primary'}
             disabled={isUploadingPhoto}
             busy={isSubmitting || save.isPending}
             onPress={submit}

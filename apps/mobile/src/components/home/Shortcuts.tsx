@@ -20,7 +20,12 @@ export function Shortcuts() {
           permission: 'reservations.serve',
         },
         { label: t('cards.join'), icon: 'person-add-outline', href: '/cards/new', permission: 'cards.serve' },
-        { label: t('home.findCustomer'), icon: 'search-outline', href: '/cards', permission: 'cards.serve' },
+        {
+          label: t('home.findCustomer'),
+          icon: 'search-outline',
+          href: '/cards?focus=search',
+          permission: 'cards.serve',
+        },
       ]}
     />
   );

@@ -33,7 +33,7 @@ export function TodayAtBranch({ branch }: { branch: BranchSummary }) {
                 value={formatNumber(today.redemptions)}
                 icon="gift-outline"
                 tone="gold"
-                onPress={() => router.push('/rewards')}
+                onPress={() => router.push('/rewards?status=used')}
               />
               <Figure
                 label={t('home.orders')}

@@ -4,26 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../lib/device';
 import { dotted, formatLongDate } from '../../lib/format';
 import { dateOf, totalsOf } from '../../lib/reservations/schedule';
-import { Button, Caption, Column, Icon, IconButton, Inline, Text } from '../ui';
+import { Button, Caption, Column, IconButton, Inline, Text } from '../ui';
 import { DateStrip } from './DateStrip';
 
 function Totals({ day }: { day: ReservationDay }) {
   const { t } = useTranslation();
   const { count, guests, phases } = totalsOf(day);
   return (
-    <>
-      <Caption>
-        {dotted(t('reservations.total', { count }), t('reservations.guests', { count: guests }))}
-      </Caption>
-      {phases.length > 0 && (
-        <Inline gap="tight">
-          <Icon name="bed-outline" size={15} color="secondary" />
-          <Caption>
-            {dotted(...phases.map(({ phase, total }) => t(`reservations.phaseTotals.${phase}`, { total })))}
-          </Caption>
-        </Inline>
+    <Caption>
+      {dotted(
+        t('reservations.total', { count }),
+        t('reservations.guests', { count: guests }),
+        ...phases.map(({ phase, total }) => t(`reservations.phaseTotals.${phase}`, { total })),
       )}
-    </>
+    </Caption>
   );
 }
 
@@ -40,7 +34,7 @@ export function DayHeading({ date, today, day, onChange }: Props) {
   const [isPicking, setIsPicking] = useState(false);
 
   return (
-    <Column>
+    <Column gap="small">
       <DateStrip date={date} today={today} onChange={onChange} />
       {isPicking && (
         <WallClockPicker

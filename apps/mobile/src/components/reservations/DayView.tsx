@@ -9,7 +9,7 @@ import { PinnedRequests } from './PinnedRequests';
 import { ReservationRow } from './ReservationRow';
 import { Timeline } from './Timeline';
 
-const shortPhoneHeight = 700;
+const tallPhoneHeight = 700;
 
 interface Props {
   branchId: string;
@@ -21,7 +21,7 @@ interface Props {
 
 export function DayView({ branchId, date, onDateChange, isTimeline }: Props) {
   const { t } = useTranslation();
-  const pinnedCount = useWindowDimensions().height < shortPhoneHeight ? 1 : 2;
+  const isTallPhone = useWindowDimensions().height >= tallPhoneHeight;
   const requests = useReservationRequests(branchId);
   const day = useReservationDay(branchId, date);
   // Read by itself, so that the date strip stays while another day loads or fails.
@@ -31,11 +31,11 @@ export function DayView({ branchId, date, onDateChange, isTimeline }: Props) {
   useMinuteRefresh();
 
   const header = (
-    <Column>
+    <Column gap="small">
       <PinnedRequests
         requests={requests.data ?? []}
         hasMore={requests.hasNextPage}
-        shown={isTimeline ? 0 : pinnedCount}
+        showsSoonest={isTallPhone && !isTimeline}
       />
       {today ? (
         <DayHeading

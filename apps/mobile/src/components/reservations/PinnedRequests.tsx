@@ -40,14 +40,15 @@ function PinnedRequest({ request }: { request: Reservation }) {
 interface Props {
   requests: Reservation[];
   hasMore: boolean;
-  /** How many of the soonest to spell out. The heading leads to them all. */
-  shown: number;
+  /** Spells out the soonest one, where there is room. The heading leads to them all. */
+  showsSoonest: boolean;
 }
 
-export function PinnedRequests({ requests, hasMore, shown }: Props) {
+export function PinnedRequests({ requests, hasMore, showsSoonest }: Props) {
   const { t } = useTranslation();
   const waiting = useWaiting()?.reservations;
-  if (requests.length === 0) return null;
+  const [soonest] = requests;
+  if (!soonest) return null;
 
   const heading = t('reservations.waiting', { count: hasMore && waiting ? waiting.count : requests.length });
   return (
@@ -62,16 +63,19 @@ export function PinnedRequests({ requests, hasMore, shown }: Props) {
         </Text>
         <Icon name="chevron-forward" size={18} color="secondaryOnNavy" />
       </Touchable>
-      {requests.slice(0, shown).map((request) => (
-        <PinnedRequest key={request.id} request={request} />
-      ))}
+      {showsSoonest && <PinnedRequest key={soonest.id} request={soonest} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: space.margin, borderRadius: radius.card, backgroundColor: colors.navy },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: 48 },
-  request: { paddingVertical: space.small, borderTopWidth: 1, borderColor: colors.hairlineOnNavy },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.small, minHeight: sizes.target },
+  request: {
+    paddingTop: space.small,
+    paddingBottom: space.gap,
+    borderTopWidth: 1,
+    borderColor: colors.hairlineOnNavy,
+  },
   summary: { flex: 1, justifyContent: 'center', minHeight: sizes.target },
 });

@@ -2,50 +2,34 @@ import type { LocalDate } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '../../hooks/membership';
-import { useReservationSearch } from '../../hooks/reservations';
 import { BranchPicker } from '../branches/BranchPicker';
-import { Button, Column, IconButton, Inline, NoMatches, PagedList, Screen, SearchBar } from '../ui';
+import { Button, Column, Inline, Screen, Segments } from '../ui';
 import { DayView } from './DayView';
-import { ReservationRow } from './ReservationRow';
 
-function SearchResults({ branchId, search }: { branchId: string; search: string }) {
-  const matches = useReservationSearch(branchId, search);
-  return (
-    <PagedList
-      query={matches}
-      renderItem={(reservation) => <ReservationRow reservation={reservation} />}
-      empty={<NoMatches />}
-    />
-  );
-}
+const views = ['list', 'timeline'] as const;
 
 export function ReservationBook({ branchId }: { branchId: string }) {
   const { t } = useTranslation();
-  const canManage = useCan('resources.manage');
   const [date, setDate] = useState<LocalDate>();
-  const [search, setSearch] = useState('');
-  const [isTimeline, setIsTimeline] = useState(false);
+  const [view, setView] = useState<(typeof views)[number]>('list');
 
   const toolbar = (
     <Inline gap="small">
       <Column fill>
-        <SearchBar label={t('reservations.search')} onSearch={setSearch} />
+        <Segments
+          label={t('reservations.view')}
+          choices={views.map((value) => ({ value, label: t(`reservations.views.${value}`) }))}
+          value={view}
+          onChange={setView}
+        />
       </Column>
-      {!search && (
-        <IconButton
-          icon={isTimeline ? 'list-outline' : 'time-outline'}
-          label={t(isTimeline ? 'reservations.showList' : 'reservations.showTimeline')}
-          onPress={() => setIsTimeline(!isTimeline)}
-        />
-      )}
-      {!search && canManage && (
-        <IconButton
-          icon="settings-outline"
-          label={t('resources.title')}
-          onPress={() => router.push('/resources')}
-        />
-      )}
+      <Button
+        compact
+        variant="secondary"
+        icon="search"
+        label={t('common.search')}
+        onPress={() => router.push('/reservations/search')}
+      />
     </Inline>
   );
 
@@ -71,11 +55,7 @@ export function ReservationBook({ branchId }: { branchId: string }) {
 
   return (
     <Screen isTab title={t('reservations.title')} action={<BranchPicker />} toolbar={toolbar} footer={footer}>
-      {search ? (
-        <SearchResults branchId={branchId} search={search} />
-      ) : (
-        <DayView branchId={branchId} date={date} onDateChange={setDate} isTimeline={isTimeline} />
-      )}
+      <DayView branchId={branchId} date={date} onDateChange={setDate} isTimeline={view === 'timeline'} />
     </Screen>
   );
 }

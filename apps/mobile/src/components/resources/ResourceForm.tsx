@@ -8,7 +8,7 @@ import { announceSuccess } from '../../lib/announcements';
 import { goBack } from '../../lib/navigation';
 import { confirm } from '../../stores/confirmation';
 import { FormScreen, NumberField, TextField } from '../forms';
-import { IconButton } from '../ui';
+import { Button } from '../ui';
 import { TypeChips } from './TypeChips';
 
 function DeleteButton({ id, label, onDeleted }: { id: string; label: string; onDeleted: () => void }) {
@@ -25,10 +25,10 @@ function DeleteButton({ id, label, onDeleted }: { id: string; label: string; onD
     if (agreed) remove.mutate(undefined, { onSuccess: onDeleted });
   }
   return (
-    <IconButton
-      icon="trash-outline"
-      label={t('common.remove')}
-      disabled={remove.isPending}
+    <Button
+      variant="danger"
+      label={t('resources.delete', { label })}
+      busy={remove.isPending}
       onPress={askAndDelete}
     />
   );
@@ -48,8 +48,7 @@ export function ResourceForm({ id, values }: { id?: string; values: CreateResour
 
   return (
     <FormScreen
-      title={id ? values.label : t('resources.add')}
-      action={id && <DeleteButton id={id} label={values.label} onDeleted={() => setIsDeleted(true)} />}
+      title={id ? values.label : t(`resources.newTitles.${type}`)}
       form={form}
       // A deletion ends the form as a save does, with no question about unsaved changes.
       save={{ ...save, isSuccess: save.isSuccess || isDeleted }}
@@ -70,6 +69,7 @@ export function ResourceForm({ id, values }: { id?: string; values: CreateResour
         label={t('resources.capacity')}
         hint={t('resources.capacityHint')}
       />
+      {id ? <DeleteButton id={id} label={values.label} onDeleted={() => setIsDeleted(true)} /> : null}
     </FormScreen>
   );
 }

@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useResources } from '../../hooks/resources';
 import { dotted } from '../../lib/format';
-import { AddButton, PagedList, Row, RowGroup, Screen } from '../ui';
+import { BranchPicker } from '../branches/BranchPicker';
+import { AddButton, Inline, PagedList, Row, RowGroup, Screen } from '../ui';
 import { resourceIcons } from './icons';
 import { NoResources } from './NoResources';
 
@@ -15,8 +16,16 @@ export function ResourceList({ branch }: { branch: BranchSummary }) {
   return (
     <Screen
       title={t('resources.title')}
-      subtitle={branch.name}
-      action={<AddButton href={`/resources/new?type=${likelyType}`} label={t('resources.add')} />}
+      toolbar={
+        <Inline>
+          <BranchPicker />
+        </Inline>
+      }
+      footer={
+        resources.data?.length !== 0 && (
+          <AddButton href={`/resources/new?type=${likelyType}`} label={t('resources.add')} />
+        )
+      }
     >
       <PagedList
         query={resources}

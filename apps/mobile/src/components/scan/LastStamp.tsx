@@ -8,7 +8,7 @@ import { UndoButton } from '../cards/UndoButton';
 import { Caption, Column, Icon, Inline, Text } from '../ui';
 
 export function LastStamp({
-  result: { card, stamp, campaign },
+  result: { card, stamp, campaign, issuedRewards },
   onUndone,
 }: {
   result: StampResult;
@@ -16,6 +16,9 @@ export function LastStamp({
 }) {
   const { t } = useTranslation();
   const localize = useLocalize();
+  const outcome =
+    issuedRewards.length > 0 ? t('scan.cardFilled') : `${card.stamps}/${card.program.stampsRequired}`;
+
   return (
     <Inline gap="small" role="alert" style={styles.receipt}>
       <Icon name="checkmark-circle" size={30} color="success" />
@@ -23,9 +26,7 @@ export function LastStamp({
         <Text variant="strong" numberOfLines={1}>
           {card.customer.displayName}
         </Text>
-        <Caption color="success">
-          {dotted(t('stamps.added', { count: stamp.count }), `${card.stamps}/${card.program.stampsRequired}`)}
-        </Caption>
+        <Caption color="success">{dotted(t('stamps.added', { count: stamp.count }), outcome)}</Caption>
         {campaign && (
           <Caption color="success" numberOfLines={1}>
             {localize(campaign.title)}

@@ -62,7 +62,7 @@ export function Scanner({ counter }: { counter: ReturnType<typeof useCounter> })
             variant="secondary"
             icon="search"
             label={t('common.search')}
-            onPress={() => router.push('/cards')}
+            onPress={() => router.push('/cards?focus=search')}
           />
           <IconButton
             icon="person-add-outline"

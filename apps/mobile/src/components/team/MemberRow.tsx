@@ -22,7 +22,7 @@ export function MemberRow({ member }: { member: TeamMember }) {
         <Column gap="tight" fill>
           <Text variant="strong">{nameOfMember(member)}</Text>
           <Caption numberOfLines={2}>
-            {member.role === 'owner' ? t('team.allBranches') : branchNames.join(', ')}
+            {member.role === 'owner' ? t('common.allBranches') : branchNames.join(', ')}
           </Caption>
           <Inline gap="tight" wrap>
             <Tag label={t(`common.roles.${member.role}`)} />

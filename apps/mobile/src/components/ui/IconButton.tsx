@@ -1,4 +1,3 @@
-import { router, type Href } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { colors, radius, sizes } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -8,7 +7,7 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary' | 'quiet';
+  variant?: 'secondary' | 'quiet';
   disabled?: boolean;
 }
 
@@ -20,13 +19,9 @@ export function IconButton({ icon, label, onPress, variant = 'secondary', disabl
       disabled={disabled}
       style={[styles.button, styles[variant]]}
     >
-      <Icon name={icon} size={22} color={variant === 'primary' ? 'onNavy' : 'navy'} />
+      <Icon name={icon} size={22} />
     </Touchable>
   );
-}
-
-export function AddButton({ href, label }: { href: Href; label: string }) {
-  return <IconButton icon="add" variant="primary" label={label} onPress={() => router.push(href)} />;
 }
 
 const styles = StyleSheet.create({
@@ -37,7 +32,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  primary: { backgroundColor: colors.navy },
   secondary: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.hairline },
   quiet: {},
 });

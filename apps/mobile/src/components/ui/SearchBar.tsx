@@ -6,8 +6,15 @@ import { TextBox } from './TextBox';
 
 const typingPause = 200;
 
+interface Props {
+  label: string;
+  /** For a screen that was opened in order to search. */
+  autoFocus?: boolean;
+  onSearch: (search: string) => void;
+}
+
 /** Keeps what is typed to itself until typing pauses, so the list doesn't render on each key. */
-export function SearchBar({ label, onSearch }: { label: string; onSearch: (search: string) => void }) {
+export function SearchBar({ label, autoFocus, onSearch }: Props) {
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const search = useEffectEvent(onSearch);
@@ -26,6 +33,7 @@ export function SearchBar({ label, onSearch }: { label: string; onSearch: (searc
       value={typed}
       onChangeText={setTyped}
       maxLength={120}
+      autoFocus={autoFocus}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

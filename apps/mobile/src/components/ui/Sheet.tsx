@@ -66,7 +66,7 @@ export function Sheet({ title, isOpen, onClose, onClosed, holdsList, toolbar, fo
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
             >
               {children}
             </ScrollView>
@@ -96,10 +96,11 @@ const styles = StyleSheet.create({
     paddingTop: space.tight,
     paddingBottom: space.margin,
   },
+  aboveFooter: { paddingBottom: space.small },
   footer: {
     gap: space.small,
     paddingHorizontal: space.margin,
-    paddingTop: space.tight,
+    paddingTop: space.gap,
     paddingBottom: space.margin,
   },
 });

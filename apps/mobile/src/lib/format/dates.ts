@@ -1,6 +1,7 @@
 import type { Instant, LocalDate, WallTime } from '@mohur/contract';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { getISODay } from 'date-fns/getISODay';
 import { az } from 'date-fns/locale/az';
 import { enGB } from 'date-fns/locale/en-GB';
 import { parseISO } from 'date-fns/parseISO';
@@ -28,19 +29,23 @@ export function formatDate(value: LocalDate | WallTime): string {
 
 export const formatLongDate = (value: LocalDate | WallTime) => inAppLanguage(dayOf(value), 'EEEE, d MMMM');
 
-export const formatShortWeekday = (value: LocalDate | WallTime) => inAppLanguage(dayOf(value), 'EEE');
+/** `day` runs from 1, Monday, to 7. The short names are the catalogue's: those of date-fns are unusual in Azerbaijani. */
+export function formatWeekday(day: number, width: 'short' | 'long' = 'long'): string {
+  if (width === 'long') return inAppLanguage(setISODay(new Date(), day), 'EEEE');
+  return i18n.t('common.shortWeekdays', { returnObjects: true })[day - 1] ?? '';
+}
 
-/** `day` runs from 1, Monday, to 7. */
-export const formatWeekday = (day: number, width: 'short' | 'long' = 'long') =>
-  inAppLanguage(setISODay(new Date(), day), width === 'long' ? 'EEEE' : 'EEE');
+export const formatShortWeekday = (value: LocalDate | WallTime) =>
+  formatWeekday(getISODay(dayOf(value)), 'short');
 
 export const formatTime = (wallTime: WallTime) => wallTime.slice(11, 16);
 
 export const formatDateTime = (wallTime: WallTime) => `${formatDate(wallTime)}, ${formatTime(wallTime)}`;
 
+/** For the middle of a sentence. */
 export function formatDaysAgo(instant: Instant): string {
   const days = differenceInCalendarDays(new Date(), parseISO(instant));
-  if (days <= 0) return i18n.t('common.today');
+  if (days <= 0) return i18n.t('common.earlierToday');
   if (days === 1) return i18n.t('common.yesterday');
   return days < 30 ? i18n.t('common.daysAgo', { count: days }) : formatDate(onPhoneClock(instant));
 }

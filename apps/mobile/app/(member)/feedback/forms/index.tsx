@@ -12,7 +12,9 @@ function FormsScreen() {
   return (
     <Screen
       title={t('feedbackForms.title')}
-      action={<AddButton href="/feedback/forms/new" label={t('feedbackForms.add')} />}
+      footer={
+        forms.data?.length !== 0 && <AddButton href="/feedback/forms/new" label={t('feedbackForms.add')} />
+      }
     >
       <PagedList query={forms} renderItem={(form) => <FormRow form={form} />} empty={<NoForms />} />
     </Screen>

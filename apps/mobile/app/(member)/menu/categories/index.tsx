@@ -12,7 +12,9 @@ function CategoriesScreen() {
       {({ items }) => (
         <Screen
           title={title}
-          action={<AddButton href="/menu/categories/new" label={t('menuCategories.add')} />}
+          footer={
+            items.length > 0 && <AddButton href="/menu/categories/new" label={t('menuCategories.add')} />
+          }
         >
           <CategoryList categories={items} />
         </Screen>

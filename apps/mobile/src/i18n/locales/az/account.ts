@@ -10,9 +10,9 @@ export const account: typeof en.account = {
   endsOtherSignIns: 'Bu telefonda hesabınız açıq qalacaq, digər telefonlarda isə hesabdan çıxış ediləcək.',
   delete: 'Hesabımı sil',
   deleteExplanation:
-    'Adınız, e-poçtunuz və şifrəniz silinir. Vurduğunuz möhürlər və götürdüyünüz sifarişlər adınız olmadan biznesdə qalır.',
+    'Adınız, e-poçtunuz və şifrəniz silinəcək. Vurduğunuz möhürlər və götürdüyünüz sifarişlər adınız olmadan biznesdə qalacaq.',
   deleteTitle: 'Hesabınız silinsin?',
-  deleteMessage: 'Bunu geri qaytarmaq olmur. Qayıtmaq üçün yeni dəvət lazım olacaq.',
+  deleteMessage: 'Bunu geri almaq olmur. Qayıtmaq üçün yeni dəvət lazım olacaq.',
   deleteAction: 'Bəli, sil',
   deleted: 'Hesabınız silindi',
   forgot: 'Şifrəni unutmusunuz?',

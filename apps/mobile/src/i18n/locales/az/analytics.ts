@@ -2,8 +2,6 @@ import type * as en from '../en/analytics';
 
 export const analytics: typeof en.analytics = {
   title: 'Analitika',
-  period: 'Dövr',
-  filterByBranch: 'Filiala görə süz',
   reports: {
     overview: 'İcmal',
     branches: 'Filiallar',
@@ -21,7 +19,7 @@ export const analytics: typeof en.analytics = {
     completedCards: 'Dolan kartlar',
     redemptions: 'Verilən hədiyyələr',
     expiredRewards: 'Vaxtı bitən hədiyyələr',
-    averageRating: 'Orta qiymət',
+    averageRating: 'Orta bal',
     reservations: 'Rezervlər',
     noShowRate: 'Gəlməmə faizi',
   },
@@ -35,7 +33,7 @@ export const analytics: typeof en.analytics = {
     completedCards: 'Kart hər dəfə dolub hədiyyə qazandıranda sayılır.',
     redemptions: 'Kassada təhvil verilən hədiyyələr.',
     expiredRewards: 'İstifadə edilmədən vaxtı bitən hədiyyələr.',
-    averageRating: 'Rəylərdəki qiymətlərin ortası, 1-dən 5-ə qədər.',
+    averageRating: 'Rəylərdə verilən balların ortalaması, 1-dən 5-ə qədər.',
     reservations: 'Rədd və ya ləğv edilməyən rezervlər, başladığı günə görə.',
     noShowRate: 'Gəldi və ya gəlmədi kimi qeyd edilən rezervlər arasında gəlməyənlərin payı.',
   },
@@ -50,13 +48,12 @@ export const analytics: typeof en.analytics = {
   quietHint: 'Göstəricilər ilk möhür, sifariş və ya rezervlə görünəcək. Daha uzun dövr də seçə bilərsiniz.',
   comparison: 'Filialların müqayisəsi',
   comparisonHint: 'Sıralamaq üçün başlığa toxunun. Digər sütunlar üçün cədvəli sürüşdürün.',
-  branch: 'Filial',
   sorting: {
     sortBy: 'Sırala: {{label}}',
     highestFirst: '{{label}}, çoxdan aza',
     lowestFirst: '{{label}}, azdan çoxa',
   },
-  recencyTitle: 'Müştəriləriniz bu gün',
+  recencyTitle: 'Müştərilərin aktivliyi',
   recency: { active: 'Aktiv', atRisk: 'Risk altında', inactive: 'Qeyri-aktiv' },
   recencyHints: {
     active: 'Son {{atRisk}} gündə gəlib',
@@ -69,8 +66,11 @@ export const analytics: typeof en.analytics = {
   funnel: { joined: 'Qoşulub', completed: 'Kartı doldurub', redeemed: 'Hədiyyəni alıb' },
   busiestHours: 'Ən sıx saatlar',
   bestSellers: 'Ən çox satılanlar',
+  bestSellersHint: 'Satılan say və endirimdən əvvəlki məbləğ.',
+  noTrade: 'Sifariş götürüb möhür vurduqca ən sıx saatları və ən çox satılanları burada görəcəksiniz.',
+  noCustomers: 'Müştərilər kart açdıqca kimin qayıtdığını, kimin daha gəlmədiyini burada görəcəksiniz.',
   noSales: 'Sifariş tamamlananda məhsullar burada görünəcək.',
-  stampsByMember: 'İşçilər üzrə möhürlər',
+  stampsByMember: 'Komanda üzrə möhürlər',
   noStamps: 'Komandanız möhür vurduqca kimin nə qədər vurduğunu burada görəcəksiniz.',
   unusualCards: 'Diqqət yetirin',
   unusualCardsHint: 'Bir nəfərin bir gündə ən azı {{times}} dəfə möhür vurduğu kartlar.',
@@ -80,7 +80,7 @@ export const analytics: typeof en.analytics = {
 export const insights: typeof en.insights = {
   inactiveCustomers_one: '{{shown}} müştəri {{days}} gündür gəlmir',
   inactiveCustomers_other: '{{shown}} müştəri {{days}} gündür gəlmir',
-  ratingFell: 'Orta qiymətiniz düşüb: əvvəl {{before}}, indi {{now}}',
+  ratingFell: 'Orta balınız düşüb: əvvəl {{before}}, indi {{now}}',
   branchSlowed: '{{name}} filialında möhürlər {{percent}} azalıb',
   frequentNoShows: 'Rezervə gəlməyənlərin payı {{percent}} olub',
   rewardsExpiring_one: '{{shown}} hədiyyənin vaxtı {{days}} gün ərzində bitir',

@@ -1,7 +1,7 @@
 import type * as en from '../en/auth';
 
 export const auth: typeof en.auth = {
-  tagline: 'Möhürlər, sifarişlər və rezervlər bir əldə.',
+  tagline: 'Möhürlər, sifarişlər və rezervlər bir yerdə.',
   email: 'E-poçt',
   password: 'Şifrə',
   signIn: 'Daxil ol',
@@ -21,5 +21,5 @@ export const auth: typeof en.auth = {
   signOut: 'Hesabdan çıx',
   signOutAction: 'Bəli, çıx',
   signOutTitle: 'Hesabdan çıxırsınız?',
-  signOutMessage: 'Saxlanmış siyahılar bu telefondan silinəcək. Qayıtmaq üçün şifrəniz lazım olacaq.',
+  signOutMessage: 'Saxlanılmış siyahılar bu telefondan silinəcək. Qayıtmaq üçün şifrəniz lazım olacaq.',
 };

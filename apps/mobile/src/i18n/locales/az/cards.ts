@@ -16,7 +16,7 @@ export const cards: typeof en.cards = {
   program: 'Proqram',
   create: 'Kart yarat',
   joined: 'Kart yaradıldı',
-  alreadyJoined: '{{name}} artıq bu karta sahibdir.',
+  alreadyJoined: '{{name}} üçün bu kart artıq açılıb.',
   code: 'QR kod',
   codeHint: 'Müştəri bunun şəklini çəkə bilər və ya siz ona göndərə bilərsiniz.',
   customerDetails: 'Müştəri məlumatları',
@@ -27,6 +27,8 @@ export const cards: typeof en.cards = {
   undo: 'Geri al',
   keep: 'Qalsın',
   undone: 'Geri alınıb',
+  bonusStamps_one: '{{count}} bonus möhür daxildir',
+  bonusStamps_other: '{{count}} bonus möhür daxildir',
   events: {
     joined: 'Qoşuldu',
     opening_one: '{{count}} başlanğıc möhürü',

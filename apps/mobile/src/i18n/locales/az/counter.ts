@@ -1,7 +1,7 @@
 import type * as en from '../en/counter';
 
 export const scan: typeof en.scan = {
-  aim: 'Müştərinin QR koduna tutun',
+  aim: 'Kameranı QR koda yönəldin',
   paused: 'Skan dayandırılıb',
   torchOn: 'Fənəri yandır',
   torchOff: 'Fənəri söndür',
@@ -15,6 +15,7 @@ export const scan: typeof en.scan = {
   customer: 'Müştəri',
   next: 'Növbəti müştəri',
   completed: 'Kart doldu!',
+  cardFilled: 'Kart doldu',
   earned_one: '{{name}} hədiyyə qazandı',
   earned_other: '{{name}} {{count}} hədiyyə qazandı',
 };
@@ -26,7 +27,7 @@ export const stamps: typeof en.stamps = {
   added_one: 'Möhür vuruldu',
   added_other: '{{count}} möhür vuruldu',
   unanswered: 'Cavab gəlmədi. Rahat təkrarlayın: möhür iki dəfə vurulmayacaq.',
-  tryAgain: 'Yenidən yoxla',
+  tryAgain: 'Yenidən cəhd et',
   undoTitle: 'Möhür geri alınsın?',
   undoMessage: 'Kart əvvəlki vəziyyətinə qayıdacaq, bu möhürlə qazanılan hədiyyə isə ləğv olunacaq.',
   undo: 'Möhürü geri al',
@@ -38,6 +39,9 @@ export const rewards: typeof en.rewards = {
   statuses: { available: 'Aktiv', used: 'Verilib', expired: 'Vaxtı bitib' },
   until: 'Son tarix: {{date}}',
   neverExpires: 'Müddətsiz',
+  expiring: 'Vaxtı {{days}} günə bitənlər',
+  noneExpiringTitle: 'Xatırlatmağa ehtiyac yoxdur',
+  noneExpiringMessage: 'Növbəti {{days}} gündə heç bir hədiyyənin vaxtı bitmir.',
   redeem: 'Hədiyyəni ver',
   redeemed: 'Hədiyyə verildi: {{reward}}',
   showEarlier_one: 'Əvvəlki {{count}} hədiyyə',

@@ -15,7 +15,7 @@ export const exporting: typeof en.exporting = {
     menu: 'Məhsul, ölçü və qiymətlər',
     orders: 'Məhsulları və məbləği ilə',
     reservations: 'Keçmiş və qarşıdakı',
-    responses: 'Qiymət, səs və şərhlər',
+    responses: 'Bal, səs və şərhlər',
     analytics: 'Filialların müqayisəsi',
   },
   fileNames: {
@@ -26,7 +26,6 @@ export const exporting: typeof en.exporting = {
     responses: 'reyler',
     analytics: 'analitika',
   },
-  allTime: 'Hamısı',
   format: 'Excel və digər cədvəl proqramlarında açılan CSV faylı alacaqsınız.',
   share: 'İxrac et və paylaş',
   preparing: 'Fayl hazırlanır…',

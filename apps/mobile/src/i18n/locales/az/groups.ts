@@ -25,7 +25,7 @@ export const groups: typeof en.groups = {
   awayFor_other: '{{count}}+ gündür gəlmir',
   withStamps_one: '{{count}}+ möhür',
   withStamps_other: '{{count}}+ möhür',
-  visited: 'Gəldiyi yer: {{branch}}',
+  visited: 'Gəldiyi filial: {{branch}}',
   pickedCount_one: 'Əl ilə seçilmiş {{count}} müştəri',
   pickedCount_other: 'Əl ilə seçilmiş {{count}} müştəri',
   usedBy_one: '{{count}} kampaniyada',

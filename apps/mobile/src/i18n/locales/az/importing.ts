@@ -12,7 +12,7 @@ export const importing: typeof en.importing = {
       'Hər sətirdə ad və telefon nömrəsi olmalıdır. “Möhür” sütunu əlavə etsəniz, müştərilər topladıqlarını itirməz.',
   },
   limits:
-    'Ən çox 10 MB və 50 000 sətirlik CSV və ya Excel (.xlsx) faylı. Yalnız ilk vərəq oxunur. Siz təsdiqləyənədək heç nə saxlanmır.',
+    'Ən çoxu 10 MB və 50 000 sətirlik CSV və ya Excel (.xlsx) faylı. Yalnız ilk vərəq oxunur. Siz təsdiqləyənədək heç nə saxlanılmır.',
   chooseFile: 'Fayl seç',
   pickFailed: 'Faylı açmaq olmadı. Onu telefona yükləyib yenidən cəhd edin.',
   reading: 'Fayl oxunur…',
@@ -42,7 +42,7 @@ export const importing: typeof en.importing = {
   preview: 'Önbaxış',
   checking: 'Sətirlər yoxlanılır…',
   reviewTitle: 'Yoxlayıb təsdiqləyin',
-  outcomes: { created: 'Yeni', updated: 'Yenilənəcək', unchanged: 'Artıq var', skipped: 'Ötürülən' },
+  outcomes: { created: 'Yeni', updated: 'Yenilənəcək', unchanged: 'Artıq var', skipped: 'Buraxılan' },
   openingStamps: 'Başlanğıc möhürləri: {{stamps}}\nQazanılacaq hədiyyələr: {{rewards}}',
   row: 'Sətir {{row}}',
   reasons: {
@@ -74,7 +74,7 @@ export const importing: typeof en.importing = {
   saving: 'Saxlanılır. Böyük fayl bir dəqiqə çəkə bilər…',
   done: { menu: 'Menyunuz köçürüldü', customers: 'Müştəriləriniz köçürüldü' },
   doneCounts: 'Əlavə edildi: {{created}}. Yeniləndi: {{updated}}.',
-  skippedRows: 'Ötürülən sətirlər',
+  skippedRows: 'Buraxılan sətirlər',
   open: { menu: 'Menyunu aç', customers: 'Müştəri kartlarını aç' },
   another: 'Başqa fayl idxal et',
 };

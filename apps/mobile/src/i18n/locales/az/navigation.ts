@@ -13,8 +13,6 @@ export const navigation: typeof en.navigation = {
   customers: 'Müştərilər',
   grow: 'İnkişaf',
   account: 'Hesab',
-  currentBranch: 'Filial: {{name}}',
-  chooseBranch: 'Filial seçin',
   noBranchMessage: 'Bunun üçün aktiv filial lazımdır. Filialları sahibkar “Digər” bölməsində idarə edir.',
   noAccess: 'İcazə yoxdur',
   notAllowedTitle: 'Bu bölmə rolunuza aid deyil',

@@ -79,19 +79,19 @@ export const basket: typeof en.basket = {
   quantity: 'Say',
   itemNote: 'Bu məhsul üçün qeyd',
   changeLine: 'Seçimləri və ya qeydi dəyişir',
-  full: 'Bir sifarişdə ən çox {{limit}} fərqli məhsul ola bilər.',
+  full: 'Bir sifarişdə ən çoxu {{limit}} fərqli məhsul ola bilər.',
   review: 'Sifarişə bax',
   table: 'Masa və ya ad',
   tableExample: '4, Terras və ya ad',
   addCustomer: 'Müştəri əlavə et',
   removeCustomer: 'Müştərini çıxar',
   note: 'Sifariş üçün qeyd',
-  place: 'Sifarişi ver',
+  place: 'Sifarişi qəbul et',
   placed: 'Sifariş #{{number}} qəbul edildi',
   changed: 'Sifariş #{{number}} dəyişdirildi',
   unanswered: 'Cavab gəlmədi, sifariş keçmiş ola bilər. Dəyişmədən yenidən göndərin: təkrar yazılmayacaq.',
   changedElsewhere: 'Siz açandan sonra bu sifariş dəyişdirilib.',
-  startAgain: 'Son variantı düzəlt',
+  startAgain: 'Son varianta düzəliş et',
 };
 
 export const ordering: typeof en.ordering = {

@@ -18,7 +18,7 @@ export const programs: typeof en.programs = {
   reward: 'Hədiyyə',
   rewardHint: 'Dolu karta nə verilir, məsələn, pulsuz qəhvə.',
   stampsRequired: 'Kartdakı möhür sayı',
-  validity: 'Hədiyyə neçə gün keçərlidir',
+  validity: 'Hədiyyə neçə gün etibarlıdır',
   validityHint: '0 yazsanız, hədiyyə müddətsiz olur.',
   terms: 'Şərtlər',
   termsHint: 'İstəyə bağlıdır. Müştərilər bunu kartlarında görür.',

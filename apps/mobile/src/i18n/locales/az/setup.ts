@@ -10,7 +10,7 @@ export const setup: typeof en.setup = {
   hideMessage: 'Onların hər birini “Digər” bölməsindən edə bilərsiniz.',
   hideAction: 'Gizlət',
   steps: {
-    profile: { label: 'Profili doldurun', hint: 'Loqo, örtük və əlaqə', done: 'Profil hazırdır' },
+    profile: { label: 'Profili doldurun', hint: 'Loqo, örtük şəkli, əlaqə', done: 'Profil hazırdır' },
     branch: { label: 'Filial əlavə edin', hint: 'Ünvan və iş saatları', done: 'Filial əlavə edildi' },
     program: { label: 'Proqram yaradın', hint: 'Neçə möhürə hansı hədiyyə', done: 'Proqram hazırdır' },
     team: { label: 'İşçi dəvət edin', hint: 'E-poçtla qoşulurlar', done: 'Dəvət göndərildi' },

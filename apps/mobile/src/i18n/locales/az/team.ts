@@ -3,7 +3,6 @@ import type * as en from '../en/team';
 export const team: typeof en.team = {
   title: 'Komanda',
   you: 'Siz',
-  allBranches: 'Bütün filiallar',
   role: 'Rol',
   roleHints: {
     staff: 'Möhürlər, hədiyyələr, sifarişlər və rezervlər',

@@ -45,7 +45,7 @@ const fields: Record<ActivityField, string> = {
 export const activity = {
   title: 'Activity log',
   emptyTitle: 'Nothing has changed yet',
-  emptyMessage: 'Changes to programmes, prices, roles and branches show here, with who made them.',
+  emptyMessage: 'Changes to programmes, prices, roles and branches appear here, along with who made them.',
   formerMember: 'Former team member',
   changed: '{{field}}: {{from}} → {{to}}',
   set: '{{field}}: {{to}}',

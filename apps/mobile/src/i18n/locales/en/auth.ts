@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Stamps, orders and reservations, in one hand.',
+  tagline: 'Stamps, orders and reservations in one place.',
   email: 'Email',
   password: 'Password',
   signIn: 'Sign in',

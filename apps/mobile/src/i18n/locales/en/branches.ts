@@ -22,7 +22,7 @@ export const branches = {
     'It stops taking stamps, orders and reservations. Its history stays, and you can activate it again.',
   deactivate: 'Deactivate',
   states: { open: 'Open now', closed: 'Closed now', noHours: 'No hours set', deactivated: 'Deactivated' },
-  askOwner: 'You have no active branch. Ask an owner to give you one.',
+  askOwner: 'You have no active branch. Ask an owner to assign you to one.',
   none: {
     title: 'No branch yet',
     message: 'Stamps, orders and staff belong to a branch. Add the place where you serve customers.',

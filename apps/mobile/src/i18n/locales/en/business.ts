@@ -10,7 +10,7 @@ export const business = {
   website: 'Website',
   languages: 'Languages you write in',
   mainLanguage: 'Main language',
-  mainLanguageHint: 'Customers read this one wherever theirs is missing.',
+  mainLanguageHint: 'Customers see this language wherever theirs is missing.',
   openingNotes: 'Opening notes',
   addNote: 'Add a note for customers',
   categoryNames: {

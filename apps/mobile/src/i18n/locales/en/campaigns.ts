@@ -16,9 +16,9 @@ export const campaigns = {
   type: 'Type',
   types: { bonus: 'Bonus', discount: 'Discount', offer: 'Offer' },
   typeHints: {
-    bonus: 'Staff stamp as usual, and the card gets more.',
+    bonus: 'Staff stamp as usual, and the extra stamps are added automatically.',
     discount: 'Taken off online and on-site orders automatically.',
-    offer: 'Staff see it when they scan the card, and give what it says.',
+    offer: 'Staff see it when they scan the card, and honour it at the counter.',
   },
   multiplier: 'Customers get',
   timesStamps: '{{multiplier}}× stamps',
@@ -29,7 +29,7 @@ export const campaigns = {
   untitled: 'Your title',
   titleField: 'Title',
   body: 'Message',
-  bodyHint: 'The title and message are also the words of the push.',
+  bodyHint: 'The push uses the same title and message.',
   cover: 'Cover',
   start: 'Start',
   end: 'End',
@@ -69,7 +69,7 @@ export const campaigns = {
 };
 
 export const campaignIdeas = {
-  introduction: 'Start from an idea. You can change all of it before you publish.',
+  introduction: 'Start from an idea. You can change everything before you publish.',
   blank: 'Start from scratch',
   absentGroup: 'Absent customers',
   regularsGroup: 'Regulars',
@@ -113,7 +113,7 @@ export const pushes = {
   unanswered: "We didn't hear back. Trying again is safe: it can't go out twice.",
   onItsWay_one: 'On its way to {{number}} customer',
   onItsWay_other: 'On its way to {{number}} customers',
-  notSentYet: 'Send the push to tell customers, and see here how many of them come.',
+  notSentYet: 'Send the push to tell customers. You will see here how many of them come in.',
   neverSent: 'No push was sent for this campaign.',
   statuses: { queued: 'Queued', sent: 'Sent', failed: 'Failed' },
 };

@@ -10,7 +10,7 @@ export const cards = {
   joinFirst: 'Add the first customer',
   name: 'Name',
   phone: 'Phone',
-  phoneHint: 'The card follows this number into the customer app.',
+  phoneHint: 'Their card appears in the customer app under this number.',
   program: 'Programme',
   create: 'Create card',
   joined: 'Card created',
@@ -25,6 +25,8 @@ export const cards = {
   undo: 'Undo',
   keep: 'Keep it',
   undone: 'Undone',
+  bonusStamps_one: 'Includes {{count}} bonus stamp',
+  bonusStamps_other: 'Includes {{count}} bonus stamps',
   events: {
     joined: 'Joined',
     opening_one: '{{count}} opening stamp',

@@ -13,6 +13,7 @@ export const scan = {
   customer: 'Customer',
   next: 'Next customer',
   completed: 'Card complete!',
+  cardFilled: 'Card filled',
   earned_one: '{{name}} earned a reward',
   earned_other: '{{name}} earned {{count}} rewards',
 };
@@ -26,7 +27,7 @@ export const stamps = {
   unanswered: "We didn't hear back. Trying again is safe: it can't stamp twice.",
   tryAgain: 'Try again',
   undoTitle: 'Undo this stamp?',
-  undoMessage: 'The card goes back to how it was, and any reward that this stamp earned is withdrawn.',
+  undoMessage: 'The card goes back to how it was, and any reward this stamp earned is withdrawn.',
   undo: 'Undo stamp',
   undone: 'Stamp undone',
 };
@@ -36,6 +37,9 @@ export const rewards = {
   statuses: { available: 'Available', used: 'Used', expired: 'Expired' },
   until: 'Until {{date}}',
   neverExpires: 'Never expires',
+  expiring: 'Expiring within {{days}} days',
+  noneExpiringTitle: 'Nobody to remind',
+  noneExpiringMessage: 'No reward expires in the next {{days}} days.',
   redeem: 'Redeem reward',
   redeemed: 'Redeemed: {{reward}}',
   showEarlier_one: '{{count}} earlier reward',

@@ -1,6 +1,6 @@
 export const feedback = {
   title: 'Feedback',
-  period: 'Period',
+  form: 'Form',
   allTime: 'All time',
   allForms: 'All forms',
   lowRatings: 'Low ratings',
@@ -16,7 +16,7 @@ export const feedback = {
 };
 
 export const feedbackForms = {
-  title: 'Forms',
+  title: 'Feedback forms',
   add: 'New form',
   addFirst: 'Create a form',
   edit: 'Edit form',
@@ -50,7 +50,7 @@ export const feedbackForms = {
   lacksTranslations: 'Translations missing',
   remove: 'Remove “{{name}}”',
   removeTitle: 'Remove this question?',
-  removeMessage: 'Answers that guests have already given to it stay readable.',
+  removeMessage: 'You can still read the answers guests have already given.',
   preview: 'Preview',
   previewHint: "This is what guests are asked. What you enter here isn't sent.",
   draftKept: 'Draft kept on this phone',

@@ -12,11 +12,11 @@ export const groups = {
   kind: 'Who belongs',
   kinds: { rule: 'By rules', picked: 'Picked by hand' },
   kindHints: {
-    rule: 'Customers join and leave by themselves. Every rule that you set must hold.',
-    picked: 'Only the customers that you add.',
+    rule: 'The group updates itself. A customer must match every rule you set.',
+    picked: 'Only the customers you add.',
   },
-  inactiveDays: 'Days without a visit, at least',
-  minStamps: 'Stamps ever collected, at least',
+  inactiveDays: 'Minimum days since last visit',
+  minStamps: 'Minimum stamps ever collected',
   branchVisited: 'Branch visited',
   any: 'Any',
   awayFor_one: 'Away {{count}}+ day',
@@ -40,6 +40,6 @@ export const groups = {
     "A campaign uses this group, so it can't be deleted. Whoever was in it when a campaign started stays eligible until that campaign ends.",
   delete: 'Delete group',
   deleteTitle: 'Delete {{name}}?',
-  deleteMessage: 'Only the group goes. Its customers and their cards stay.',
+  deleteMessage: 'Only the group is deleted. Its customers and their cards stay.',
   deleted: 'Group deleted',
 };

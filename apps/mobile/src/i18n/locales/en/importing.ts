@@ -31,7 +31,7 @@ const reasons: Record<SkipReason, string> = {
   price_below_options: 'With its cheapest options, the product would cost less than nothing.',
   too_many_options: 'The product would have too many options.',
   phone_missing: 'It has no phone number.',
-  phone_invalid: "That isn't a whole phone number. Start a foreign one with +.",
+  phone_invalid: "That isn't a complete phone number. Start a foreign one with +.",
   stamps_invalid: 'Stamps must be a whole number from 0 to {{mostStamps}}.',
   card_in_use: 'This card has had stamps already. Add any that are missing at the counter.',
 };
@@ -64,7 +64,7 @@ export const importing = {
   checking: 'Checking every row…',
   reviewTitle: 'Check and confirm',
   outcomes: { created: 'New', updated: 'To update', unchanged: 'Already here', skipped: 'Skipped' },
-  openingStamps: 'Opening stamps: {{stamps}}\nRewards that they earn now: {{rewards}}',
+  openingStamps: 'Opening stamps: {{stamps}}\nRewards earned straight away: {{rewards}}',
   row: 'Row {{row}}',
   reasons,
   more: 'and {{number}} more',

@@ -14,11 +14,11 @@ export const menu = {
   description: 'Description',
   available: 'Available',
   availableHint: 'Turn off to stop selling it at every branch.',
-  soldOutHint: 'At {{branch}} only. Back by itself tomorrow.',
+  soldOutHint: 'At {{branch}} only. Back on sale tomorrow.',
   standings: { soldOut: 'Sold out today', unavailable: 'Unavailable', elsewhere: 'Not at this branch' },
   delete: 'Delete product',
   deleteTitle: 'Delete {{name}}?',
-  deleteMessage: "It leaves the menu at every branch. Orders that have it don't change.",
+  deleteMessage: "It is removed from the menu at every branch. Existing orders don't change.",
 };
 
 export const menuCategories = {
@@ -44,13 +44,13 @@ export const menuCategories = {
 
 export const menuOptions = {
   title: 'Options',
-  hint: 'Sizes, milks or extras. Where one is chosen, the first is the default.',
+  hint: 'Sizes, milks or extras. In a “Choose one” group, the first choice is the default.',
   addGroup: 'Add an option group',
   removeGroup: 'Remove this group',
   removeGroupTitle: 'Remove this group?',
   removeGroupMessage: 'Its choices go with it when you save the product.',
   groupName: 'Group name',
-  kind: 'Customers',
+  kind: 'Customers can',
   kinds: { one: 'Choose one', any: 'Choose any' },
   choice: 'Choice {{number}}',
   choiceName: 'Choice name',

@@ -11,8 +11,6 @@ export const navigation = {
   customers: 'Customers',
   grow: 'Grow',
   account: 'Account',
-  currentBranch: 'Branch: {{name}}',
-  chooseBranch: 'Choose a branch',
   noBranchMessage: 'This needs an active branch. An owner manages branches under More.',
   noAccess: 'No access',
   notAllowedTitle: "This isn't part of your role",

@@ -10,7 +10,7 @@ export const orders = {
   already: {
     new: "Order #{{number}} hasn't been started yet.",
     in_progress: 'Order #{{number}} is already in progress.',
-    ready: 'Order #{{number}} is already ready.',
+    ready: 'Order #{{number}} has already been marked ready.',
     done: 'Order #{{number}} is already done.',
     cancelled: 'Order #{{number}} has been cancelled.',
   },
@@ -18,7 +18,7 @@ export const orders = {
     new: 'No new orders',
     in_progress: 'Nothing in progress',
     ready: 'Nothing to hand over',
-    done: 'No finished orders yet',
+    done: 'No orders done yet',
     cancelled: 'No cancelled orders',
   },
   emptyMessages: {
@@ -49,8 +49,8 @@ export const orders = {
   finished: 'Order #{{number}} is done',
   addStamp: 'Add stamp',
   noCardTitle: 'Start a loyalty card?',
-  noCardMessage: '{{name}} has no card here yet. Ask them, then create one to stamp.',
-  joinsInApp: 'This customer has no card here yet. They can take one in their app.',
+  noCardMessage: '{{name}} has no card here yet. If they would like one, create it and add their stamp.',
+  joinsInApp: 'This customer has no card here yet. They can get one in their app.',
   cancel: 'Cancel order',
   cancelTitle: 'Cancel order #{{number}}?',
   confirmCancel: 'Cancel this order',
@@ -81,7 +81,7 @@ export const basket = {
   place: 'Place order',
   placed: 'Order #{{number}} placed',
   changed: 'Order #{{number}} changed',
-  unanswered: "No answer came, so this may have gone through. Send it again unchanged: it won't be doubled.",
+  unanswered: "We didn't hear back, so this may have gone through. Sending it again unchanged is safe.",
   changedElsewhere: 'This order has been changed since you opened it.',
   startAgain: 'Edit the latest version',
 };

@@ -16,7 +16,7 @@ export const programs = {
   rewardHint: 'What a full card earns, such as a free coffee.',
   stampsRequired: 'Stamps to fill a card',
   validity: 'Days a reward stays valid',
-  validityHint: 'With 0, rewards never expire.',
+  validityHint: 'Enter 0 for rewards that never expire.',
   terms: 'Terms',
   termsHint: 'Optional. Customers see these on their card.',
   statuses: { draft: 'Draft', active: 'Active', archived: 'Archived' },

@@ -11,9 +11,9 @@ export const setup = {
     profile: { label: 'Fill in your profile', hint: 'Logo, cover and contacts', done: 'Profile saved' },
     branch: { label: 'Add a branch', hint: 'Address and opening hours', done: 'Branch added' },
     program: {
-      label: 'Make a stamp card',
+      label: 'Create a programme',
       hint: 'How many stamps, and for what reward',
-      done: 'Stamp card made',
+      done: 'Programme created',
     },
     team: { label: 'Invite your team', hint: 'They join by email', done: 'Team invited' },
   },

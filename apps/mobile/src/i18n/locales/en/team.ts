@@ -1,7 +1,6 @@
 export const team = {
   title: 'Team',
   you: 'You',
-  allBranches: 'All branches',
   role: 'Role',
   roleHints: {
     staff: 'Stamps, rewards, orders and reservations',
@@ -11,7 +10,7 @@ export const team = {
   statuses: { active: 'Active', invited: 'Invited', expired: 'Invitation expired', revoked: 'Revoked' },
   emptyTitle: 'Nobody here',
   noneInvited: 'People you invite wait here until they join.',
-  noneRevoked: 'People whose access you revoke show here, and can be invited again.',
+  noneRevoked: 'People whose access you revoke appear here, and can be invited again.',
   invite: 'Invite someone',
   emailHint: 'They get a link that works once, for seven days.',
   send: 'Send invitation',

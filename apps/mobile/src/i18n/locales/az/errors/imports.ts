@@ -1,6 +1,6 @@
 export const importErrors = {
-  import_too_large: 'Ən çox 10 MB həcmində fayl seçin.',
-  import_too_many_rows: 'Faylda ən çox 50 000 sətir ola bilər. Onu hissələrə bölün.',
+  import_too_large: 'Ən çoxu 10 MB həcmində fayl seçin.',
+  import_too_many_rows: 'Faylda ən çoxu 50 000 sətir ola bilər. Onu hissələrə bölün.',
   import_workbook_too_large:
     'Bu Excel faylı açılanda həddən artıq böyük olur. Vərəqi “CSV UTF-8” kimi saxlayıb onu seçin.',
   import_workbook_unreadable:
