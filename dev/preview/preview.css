@@ -4,6 +4,11 @@ textarea {
   outline: none;
 }
 
+/* A phone's screen can't be pushed sideways by something that overhangs it. */
+#root {
+  overflow: clip;
+}
+
 .clock-picker {
   padding: 12px;
   border: 0;

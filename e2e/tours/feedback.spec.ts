@@ -10,9 +10,6 @@ test('feedback in the demo business', async ({ phone, snap, t }) => {
   await snap('feedback-by-question');
   await phone.tap(t('common.close'));
 
-  await phone.tap(t('analyses.run'));
-  await snap('feedback-choose-form');
-  await phone.tap(t('common.close'));
   await phone.tap(`${t('common.branch')}: ${t('common.allBranches')}`);
   await snap('feedback-branches');
   await phone.tap(t('common.close'));
@@ -67,13 +64,15 @@ test('feedback with nothing yet', async ({ phone, snap, t }) => {
   await snap('forms-draft');
 });
 
-test('a form that nobody has answered', async ({ phone, snap, t }) => {
+test('forms that nobody has answered', async ({ phone, snap, t }) => {
   const cafe = await createCafe();
-  await createForm(cafe);
+  for (const name of ['After the visit', 'New dessert']) await createForm(cafe, { name });
   await phone.signIn(cafe.owner.email);
   await phone.open('/feedback');
   await phone.tap(t('analyses.past'));
   await snap('analysis-none');
   await phone.tap(t('analyses.openInbox'));
   await snap('feedback-no-responses');
+  await phone.tap(t('analyses.run'));
+  await snap('feedback-choose-form');
 });

@@ -67,7 +67,7 @@ it('offers the chart as a list of days', async () => {
 it('narrows the figures to one branch', async () => {
   await openApp((await createBusyCafe()).owner, '/analytics');
 
-  await tap('Filter by branch');
+  await tap('Branch: All branches');
   await tap('Branch A', 'radio');
 
   expect(await screen.findByRole('radio', { name: 'Stamps: 2, down 50%' })).toBeOnTheScreen();

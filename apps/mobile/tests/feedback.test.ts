@@ -214,6 +214,18 @@ describe('the inbox', () => {
     expect(screen.getByText(/built-in analyser.*not an AI model/)).toBeOnTheScreen();
   });
 
+  it("doesn't ask which form to analyse when only one has responses", async () => {
+    const cafe = await createCafe();
+    await createForm(cafe, { name: 'Unanswered' });
+    await addResponses(cafe, await createForm(cafe), [praise, praise, praise, praise, complaint]);
+    await openApp(cafe.owner, '/feedback');
+    await screen.findByText('5 responses');
+
+    await tap('Analyse with AI');
+
+    expect(await screen.findByText(/Fix first/)).toBeOnTheScreen();
+  });
+
   it('opens the comments behind a theme', async () => {
     await openInbox();
     await tap('Analyse with AI');

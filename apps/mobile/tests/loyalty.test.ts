@@ -96,6 +96,16 @@ describe('customer cards', () => {
     expect(screen.getByText('İlqar Məmmədov')).toBeOnTheScreen();
   });
 
+  it("starts a new customer with the number that wasn't found", async () => {
+    await openApp((await createCafe()).staff, '/cards');
+    await type('Name or phone', '050 999 88 77');
+    await screen.findByText('Nothing found');
+
+    await tap('New customer');
+
+    expect(await screen.findByLabelText('Phone')).toHaveDisplayValue('050 999 88 77');
+  });
+
   it("stamps from a card's detail and shows it in the history", async () => {
     const cafe = await createCafe();
     await openApp(cafe.staff, `/cards/${(await createCard(cafe)).id}`);

@@ -10,7 +10,10 @@ export const pushErrors = {
   },
   push_not_set_up: { status: 409, message: "Push isn't set up on this server, so nothing was sent." },
   push_needs_text: { status: 422, message: 'A push needs a title and a message in your main language.' },
-  push_no_recipients: { status: 422, message: 'Nobody in this audience can receive a push.' },
+  push_no_recipients: {
+    status: 422,
+    message: 'Nobody in this audience has the customer app with notifications on.',
+  },
 };
 
 /** The languages that have both a title and a body. Readers of any other get the default language. */

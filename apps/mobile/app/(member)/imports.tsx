@@ -1,4 +1,5 @@
 import type { ImportKind } from '@mohur/contract';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { ColumnsStep } from '../../src/components/imports/ColumnsStep';
 import { DoneStep } from '../../src/components/imports/DoneStep';
@@ -8,7 +9,8 @@ import { withPermission } from '../../src/components/navigation/withPermission';
 import { useImportSteps } from '../../src/hooks/imports';
 
 function ImportScreen() {
-  const [kind, setKind] = useState<ImportKind>('menu');
+  const link = useLocalSearchParams<{ kind?: string }>();
+  const [kind, setKind] = useState<ImportKind>(link.kind === 'customers' ? 'customers' : 'menu');
   const [step, goTo] = useImportSteps();
 
   switch (step.name) {

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NoBranch } from '../../../src/components/branches/NoBranch';
 import { JoinForm } from '../../../src/components/cards/JoinForm';
@@ -8,6 +9,7 @@ import { usePrograms } from '../../../src/hooks/programs';
 
 export default function JoinScreen() {
   const { t } = useTranslation();
+  const { search = '' } = useLocalSearchParams<{ search?: string }>();
   const branch = useCurrentBranch();
   const query = usePrograms({ branchId: branch?.id, status: 'active' });
   if (!branch) return <NoBranch title={t('cards.join')} />;
@@ -23,7 +25,7 @@ export default function JoinScreen() {
   }
   return (
     <QueryScreen title={t('cards.join')} query={query}>
-      {(programs) => <JoinForm branchId={branch.id} programs={programs} />}
+      {(programs) => <JoinForm branchId={branch.id} programs={programs} search={search} />}
     </QueryScreen>
   );
 }

@@ -41,7 +41,7 @@ function InboxScreen() {
             value={choices.days}
             onChange={(days) => change({ days })}
           />
-          {forms.data && <AnalyseControls forms={forms.data} filters={filters} />}
+          {forms.data && <AnalyseControls forms={forms.data} filters={filters} summary={summary.data} />}
         </>
       }
     >

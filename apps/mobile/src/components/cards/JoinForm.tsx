@@ -7,13 +7,21 @@ import { announceSuccess } from '../../lib/announcements';
 import { showToast } from '../../stores/toast';
 import { ChoiceField, FormScreen, TextField } from '../forms';
 
-export function JoinForm({ branchId, programs }: { branchId: string; programs: Program[] }) {
+interface Props {
+  branchId: string;
+  programs: Program[];
+  /** The name or number that was just searched for, so that it isn't typed twice. */
+  search: string;
+}
+
+export function JoinForm({ branchId, programs, search }: Props) {
   const { t } = useTranslation();
+  const isNumber = /\d/.test(search);
   const form = useSchemaForm(joinInput, {
     branchId,
     programId: programs[0]?.id ?? '',
-    displayName: '',
-    phone: '',
+    displayName: isNumber ? '' : search,
+    phone: isNumber ? search : '',
   });
   const join = useJoin();
 

@@ -44,7 +44,7 @@ export function CustomerSheet({ isOpen, onClose, onPick }: Props) {
             <EmptyState
               icon="people-outline"
               title={t('cards.noCustomers')}
-              message={t('cards.emptyMessage')}
+              message={t('cards.noCustomersMessage')}
             />
           )
         }

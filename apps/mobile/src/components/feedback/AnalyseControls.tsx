@@ -1,4 +1,4 @@
-import type { FeedbackForm } from '@mohur/contract';
+import type { FeedbackForm, ResponseSummary } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +6,21 @@ import { useAnalyse, useFormTitle, type InboxFilters } from '../../hooks/feedbac
 import { haptics } from '../../lib/announcements';
 import { Button, Inline, Row, RowGroup, Sheet } from '../ui';
 
+interface Props {
+  forms: FeedbackForm[];
+  filters: InboxFilters;
+  summary: ResponseSummary | undefined;
+}
+
 /** Analyses the period and branch that the inbox shows. It asks for the form only when that isn't clear. */
-export function AnalyseControls({ forms, filters }: { forms: FeedbackForm[]; filters: InboxFilters }) {
+export function AnalyseControls({ forms, filters, summary }: Props) {
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const analyse = useAnalyse();
   const titleOf = useFormTitle();
-  const formInView = filters.formId ?? (forms.length === 1 ? forms[0]?.id : undefined);
+  const answered = forms.filter(({ id }) => summary?.questions.some(({ formId }) => formId === id));
+  const offered = answered.length > 0 ? answered : forms;
+  const formInView = filters.formId ?? (offered.length === 1 ? offered[0]?.id : undefined);
 
   function start(formId: string) {
     setIsChoosing(false);
@@ -47,7 +55,7 @@ export function AnalyseControls({ forms, filters }: { forms: FeedbackForm[]; fil
       </Inline>
       <Sheet title={t('analyses.chooseForm')} isOpen={isChoosing} onClose={() => setIsChoosing(false)}>
         <RowGroup>
-          {forms.map((form) => (
+          {offered.map((form) => (
             <Row
               key={form.id}
               icon="document-text-outline"

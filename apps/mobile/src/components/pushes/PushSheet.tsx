@@ -5,8 +5,7 @@ import { useMembership } from '../../hooks/membership';
 import { refusalOf } from '../../lib/api/failures';
 import { formatNumber } from '../../lib/format';
 import { useIsOffline } from '../../stores/offline';
-import { Caption, Notice, QueryView, Sheet } from '../ui';
-import { DeliberateButton } from '../ui/DeliberateButton';
+import { Caption, DeliberateButton, Notice, QueryView, Sheet } from '../ui';
 import { LockScreen } from './LockScreen';
 
 interface Props {

@@ -1,12 +1,14 @@
 import { resourceTypes, type ReservationDay, type ResourceType } from '@mohur/contract';
+import { router } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCan } from '../../hooks/membership';
 import { dateOf, minutesInDay } from '../../lib/reservations/schedule';
 import { hourMarks, minuteOn, openingMinute, tracksOf, type Track } from '../../lib/reservations/timeline';
 import { colors, space } from '../../theme';
 import { NoResources } from '../resources/NoResources';
-import { Panel, Text } from '../ui';
+import { Button, Panel, Text } from '../ui';
 import { heightOf, laneText, shareOfDay, TimelineTrack } from './TimelineTrack';
 
 function TrackLabel({ track }: { track: Track }) {
@@ -98,13 +100,28 @@ function Board({ day, type, tracks }: { day: ReservationDay; type: ResourceType;
 }
 
 export function Timeline({ day }: { day: ReservationDay }) {
+  const { t } = useTranslation();
+  const canManage = useCan('resources.manage');
   const tracks = tracksOf(day);
   if (tracks.length === 0) return <NoResources />;
 
-  return resourceTypes.map((type) => {
-    const ofType = tracks.filter((track) => track.type === type);
-    return ofType.length > 0 && <Board key={type} day={day} type={type} tracks={ofType} />;
-  });
+  return (
+    <>
+      {resourceTypes.map((type) => {
+        const ofType = tracks.filter((track) => track.type === type);
+        return ofType.length > 0 && <Board key={type} day={day} type={type} tracks={ofType} />;
+      })}
+      {canManage && (
+        <Button
+          compact
+          variant="secondary"
+          icon="create-outline"
+          label={t('resources.title')}
+          onPress={() => router.push('/resources')}
+        />
+      )}
+    </>
+  );
 }
 
 const axisHeight = 26;

@@ -15,7 +15,7 @@ export function ExpiringRewardRow({ reward }: { reward: ListedReward }) {
         customer={{ displayName: customerName, phone: customerPhone }}
         trailing={customerPhone ? <CallButton phone={customerPhone} /> : null}
       />
-      <Inline gap="small" wrap>
+      <Inline gap="small">
         {expiresAt ? (
           <Tag
             tone="gold"
@@ -23,7 +23,7 @@ export function ExpiringRewardRow({ reward }: { reward: ListedReward }) {
             label={t('rewards.until', { date: formatDate(onPhoneClock(expiresAt)) })}
           />
         ) : null}
-        <Caption>{rewardText}</Caption>
+        <Caption fill>{rewardText}</Caption>
       </Inline>
     </Panel>
   );

@@ -40,6 +40,7 @@ export function Button({
         styles[variant],
         compact && styles.compact,
         fill && styles.fill,
+        fill && icon && styles.snug,
         busy && styles.busy,
       ]}
     >
@@ -64,6 +65,8 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: sizes.target, paddingHorizontal: 14 },
   fill: { flexGrow: 1, flexShrink: 1 },
+  // The row gives it its margins, and a small phone needs the room for the label.
+  snug: { paddingHorizontal: space.small },
   busy: { opacity: 0.8 },
   primary: { backgroundColor: colors.navy },
   secondary: { backgroundColor: colors.card, borderWidth: 1.5, borderColor: colors.hairline },

@@ -60,7 +60,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.tight,
-    maxWidth: '52%',
+    // Beside a title, it is the pill's label that gives way.
+    flexShrink: 10_000,
+    minWidth: 96,
     minHeight: sizes.target,
     paddingLeft: 14,
     paddingRight: 10,

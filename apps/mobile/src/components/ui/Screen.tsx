@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '../../lib/navigation';
@@ -10,6 +10,8 @@ import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { Caption, Text } from './Text';
+
+const usualPhoneWidth = 360;
 
 export interface ScreenProps {
   title: string;
@@ -27,16 +29,17 @@ export interface ScreenProps {
 export function Screen({ title, subtitle, isTab, action, toolbar, footer, children }: ScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < usualPhoneWidth;
   const isOffline = useIsOffline();
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }]}>
       <Column style={styles.header}>
-        <Inline style={styles.titleRow}>
+        <Inline gap={isNarrow ? 'small' : 'gap'} style={styles.titleRow}>
           {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={goBack} />}
-          <Column gap="none" fill>
+          <Column gap="none" style={styles.titles}>
             <Text
-              variant={isTab ? 'title' : 'section'}
+              variant={isTab && !isNarrow ? 'title' : 'section'}
               role="heading"
               numberOfLines={isTab ? 1 : 2}
               adjustsFontSizeToFit={isTab}
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   header: { paddingHorizontal: space.margin, paddingTop: space.gap, paddingBottom: space.small },
   titleRow: { minHeight: sizes.target },
+  titles: { flexGrow: 1, flexShrink: 1 },
   body: { flex: 1 },
   footer: {
     gap: space.small,

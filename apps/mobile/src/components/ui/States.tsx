@@ -14,9 +14,11 @@ interface Props {
   title: string;
   message: string;
   action?: ButtonProps | false;
+  /** A second way to begin. */
+  alternative?: ButtonProps | false;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: Props) {
+export function EmptyState({ icon, tone, title, message, action, alternative }: Props) {
   return (
     <Panel style={styles.state}>
       <Column centered>
@@ -30,7 +32,12 @@ export function EmptyState({ icon, tone, title, message, action }: Props) {
           </Text>
         </Column>
       </Column>
-      {action && <Button {...action} />}
+      {action && (
+        <Column gap="tight">
+          <Button {...action} />
+          {alternative && <Button compact variant="quiet" {...alternative} />}
+        </Column>
+      )}
     </Panel>
   );
 }

@@ -26,7 +26,7 @@ function ToastCard({ message }: { message: ToastMessage }) {
     action?.onPress();
   }
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, kind === 'success' && !action && styles.passing]}>
       <Inline role="alert" style={styles.toast}>
         <IconTile {...looks[kind]} size={34} />
         <Text variant="label" fill>
@@ -65,6 +65,8 @@ export function ToastHost() {
 
 const styles = StyleSheet.create({
   frame: { width: '100%', paddingHorizontal: space.gap },
+  // It covers the Back button, which is often the next thing that a person taps.
+  passing: { pointerEvents: 'none' },
   toast: {
     padding: space.gap,
     borderRadius: radius.card,

@@ -24,7 +24,15 @@ function toStored(query: StoredQuery): StoredQuery {
     : data;
   return {
     ...query,
-    state: { ...query.state, data: kept, status: 'success', error: null, fetchFailureReason: null },
+    // Stale from the start: the app may be closed between a change and the next write.
+    state: {
+      ...query.state,
+      data: kept,
+      isInvalidated: true,
+      status: 'success',
+      error: null,
+      fetchFailureReason: null,
+    },
   };
 }
 
@@ -54,7 +62,7 @@ const storage = createAsyncStoragePersister({
 });
 
 const editionOf = ({ clientState }: PersistedClient) =>
-  clientState.queries.map(({ state }) => `${state.dataUpdatedAt} ${state.isInvalidated}`).join();
+  clientState.queries.map(({ state }) => state.dataUpdatedAt).join();
 
 let latestEdition = '';
 let nextWrite: ReturnType<typeof setTimeout> | undefined;

@@ -22,6 +22,8 @@ export const cards: typeof en.cards = {
   customerDetails: 'Müştəri məlumatları',
   chooseCustomer: 'Müştəri seçin',
   noCustomers: 'Hələ müştəri yoxdur',
+  noCustomersMessage:
+    'Kartı olan müştərilər burada görünür. Onları “Əsas” və ya “Skan” bölməsində əlavə edin.',
   history: 'Tarixçə',
   anotherBranch: 'başqa filial',
   undo: 'Geri al',

@@ -33,7 +33,7 @@ export const common: typeof en.common = {
   yesterday: 'dünən',
   daysAgo_one: '{{count}} gün əvvəl',
   daysAgo_other: '{{count}} gün əvvəl',
-  shortWeekdays: ['B.e.', 'Ç.a.', 'Çər.', 'C.a.', 'Cümə', 'Şən.', 'Baz.'],
+  shortWeekdays: ['B.e', 'Ç.a', 'Çər', 'C.a', 'Cüm', 'Şən', 'Baz'],
   thousandsSeparator: '\u00a0',
   decimalSeparator: ',',
   status: 'Status',

@@ -2,10 +2,11 @@ import type * as en from '../en/importing';
 
 export const importing: typeof en.importing = {
   title: 'İdxal',
+  fromFile: 'Fayldan idxal et',
   step: 'Addım {{number}}/3',
   what: 'Nəyi köçürürsünüz?',
   kinds: { menu: 'Menyu', customers: 'Müştərilər' },
-  contents: { menu: 'Məhsul, kateqoriya, qiymət və ölçülər', customers: 'Ad, telefon nömrəsi və möhürlər' },
+  contents: { menu: 'Məhsul, ölçü və qiymətlər', customers: 'Ad, telefon nömrəsi və möhürlər' },
   advice: {
     menu: 'Square, Loyverse və Shopify faylları olduğu kimi qəbul edilir. Öz cədvəlinizin hər sətrində ad və qiymət olmalıdır.',
     customers:

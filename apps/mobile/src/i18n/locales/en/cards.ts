@@ -20,6 +20,7 @@ export const cards = {
   customerDetails: 'Customer details',
   chooseCustomer: 'Choose a customer',
   noCustomers: 'No customers yet',
+  noCustomersMessage: 'Customers appear here once they have a card. Add one from Home or Scan.',
   history: 'History',
   anotherBranch: 'another branch',
   undo: 'Undo',

@@ -38,6 +38,7 @@ const reasons: Record<SkipReason, string> = {
 
 export const importing = {
   title: 'Import',
+  fromFile: 'Import from a file',
   step: 'Step {{number}} of 3',
   what: 'What are you bringing in?',
   kinds: { menu: 'Menu', customers: 'Customers' },

@@ -9,5 +9,5 @@ export const campaignErrors = {
   push_audience_changed: 'Kampaniyanın auditoriyası indicə dəyişdirilib. Yoxlayıb yenidən göndərin.',
   push_not_set_up: 'Bu serverdə bildiriş xidməti qurulmayıb, heç nə göndərilmədi.',
   push_needs_text: 'Bildiriş üçün əsas dilinizdə başlıq və mətn lazımdır.',
-  push_no_recipients: 'Bu auditoriyada bildiriş ala bilən müştəri yoxdur.',
+  push_no_recipients: 'Bu auditoriyada müştəri tətbiqində bildirişləri açıq olan heç kim yoxdur.',
 };
