@@ -1,18 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
+const onPostgres = {
+  globalSetup: ['apps/api/tests/support/template.ts', 'apps/api/tests/support/build.ts'],
+  setupFiles: 'apps/api/tests/support/server.ts',
+  hookTimeout: 60_000,
+};
+
 export default defineConfig({
   test: {
     // Each worker has a pool of its own, and PostgreSQL allows 100 connections by default.
     maxWorkers: 3,
     projects: [
       {
+        test: { ...onPostgres, name: 'api', include: ['apps/api/tests/**/*.test.ts'], testTimeout: 60_000 },
+      },
+      {
         test: {
-          name: 'api',
-          include: ['apps/api/tests/**/*.test.ts'],
-          globalSetup: 'apps/api/tests/support/template.ts',
-          setupFiles: 'apps/api/tests/support/server.ts',
-          testTimeout: 60_000,
-          hookTimeout: 60_000,
+          ...onPostgres,
+          name: 'stress',
+          include: ['apps/api/tests/**/*.stress.ts'],
+          testTimeout: 900_000,
         },
       },
       { test: { name: 'contract', include: ['packages/contract/tests/**/*.test.ts'] } },

@@ -8,7 +8,7 @@ import {
   type LocalizedText,
 } from './languages';
 import { pageQuery } from './paging';
-import { id, instant, requiredText, text, wallTime } from './values';
+import { flag, id, instant, requiredText, text, wallTime } from './values';
 
 export const feedbackErrors = {
   form_needs_question: { status: 422, message: 'Add at least one question.' },
@@ -165,7 +165,7 @@ export const responseFilters = z.object({
   formId: id.optional(),
   branchId: id.optional(),
   days: z.coerce.number().pipe(feedbackPeriodDays).optional(),
-  lowRating: z.stringbool().optional(),
+  lowRating: flag.optional(),
 });
 export type ResponseFilters = z.infer<typeof responseFilters>;
 

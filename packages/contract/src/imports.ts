@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, text } from './values';
+import { flag, id, text } from './values';
 
 export const importErrors = {
   import_too_large: { status: 413, message: 'Choose a file of at most 10 MB.' },
@@ -89,7 +89,7 @@ function fromJson(value: unknown): unknown {
 
 export const importOptions = z.object({
   mapping: z.preprocess(fromJson, columnMapping).optional(),
-  dryRun: z.stringbool().default(false),
+  dryRun: flag.default(false),
   programId: id.optional(),
 });
 export type ImportOptions = z.infer<typeof importOptions>;

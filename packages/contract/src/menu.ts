@@ -3,7 +3,7 @@ import { chosenBranchIds } from './branches';
 import { imageInput } from './images';
 import { localizedText, localizedTextSchema, requiredLocalizedText } from './languages';
 import { pageQuery } from './paging';
-import { id, idList, text } from './values';
+import { flag, id, idList, text } from './values';
 
 export const menuErrors = {
   category_not_empty: { status: 409, message: 'This category still has products ({{products}}).' },
@@ -119,7 +119,7 @@ export type MenuCategoryFields = z.infer<typeof menuCategoryFields>;
 
 export const updateMenuCategoryInput = menuCategoryFields.partial();
 export const categoryOrderInput = z.object({ categoryIds: idList(menuLimits.categories) });
-export const deleteCategoryQuery = z.object({ withProducts: z.stringbool().default(false) });
+export const deleteCategoryQuery = z.object({ withProducts: flag.default(false) });
 
 export const menuCategorySchema = z.object({
   id,

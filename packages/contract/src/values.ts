@@ -26,6 +26,9 @@ export const requiredText = (longest: number) => text(longest).min(1);
 export const email = z.string().trim().toLowerCase().max(254).check(z.email());
 export const typedPhone = requiredText(30);
 
+/** A yes or no in a query or a multipart field, where everything is text. */
+export const flag = z.stringbool().meta({ enum: ['true', 'false'] });
+
 export const instant = z.iso.datetime();
 export const instantInput = z.iso
   .datetime({ offset: true })

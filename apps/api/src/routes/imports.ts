@@ -41,7 +41,7 @@ export function importRoutes(api: Api, context: Context) {
   });
 
   api.post('/imports/menu', {
-    config: { permission: 'imports.run', uploadFields: importOptions.shape },
+    config: { permission: 'imports.run', uploadFields: importOptions.omit({ programId: true }).shape },
     schema: {
       summary: 'Import a menu',
       description: `${takesFile} ${takesOptions}`,

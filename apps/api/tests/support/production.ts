@@ -11,30 +11,36 @@ const cwd = new URL('../../../..', import.meta.url);
 
 export const eventually = (check) => vi.waitUntil(check, { timeout: 30_000 });
 
-export const runScript = (name, options = [], env = process.env) =>
+const runScript = (name, options = [], env = process.env) =>
   promisify(execFile)('npm', ['run', name, '--', ...options], { cwd, env });
 
 /** Runs the built server without npm, as a service manager would, so that signals reach it. */
-function startServer(env) {
+export function spawnServer(env) {
   const child = spawn('node', ['apps/api/dist/main.js'], { cwd, env });
   const server = {
     output: '',
     exitCode: once(child, 'close').then(([code]) => code),
     signal: (name) => child.kill(name),
-    /** Waits until it listens, and points the fixtures at it. */
-    async serve() {
-      const [, url] = await eventually(() => /listening at (http[^"]+)/.exec(server.output));
-      vi.stubEnv('TEST_API_URL', url);
-      vi.stubEnv('TEST_DATABASE_URL', env.DATABASE_URL);
+    address: () => eventually(() => /listening at (http[^"]+)/.exec(server.output)?.[1]),
+    async kill() {
+      child.kill('SIGKILL');
+      await server.exitCode;
     },
   };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (server.output += text));
-  onTestFinished(async () => {
-    child.kill('SIGKILL');
-    await server.exitCode;
-    vi.unstubAllEnvs();
-  });
   return server;
+}
+
+function startServer(env) {
+  const server = spawnServer(env);
+  onTestFinished(() => server.kill().then(vi.unstubAllEnvs));
+
+  /** Waits until it listens, and points the fixtures at it. */
+  async function serve() {
+    vi.stubEnv('TEST_API_URL', await server.address());
+    vi.stubEnv('TEST_DATABASE_URL', env.DATABASE_URL);
+  }
+  return Object.assign(server, { serve });
 }
 
 /** An empty database, an SMTP sink, and the settings that point the built server at them. */

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { beforeAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import {
   bodyOf,
   createCard,
@@ -8,11 +8,10 @@ import {
   password,
   runSql,
   stamp,
+  times,
   visitor,
 } from '../support';
-import { eventually, prepareHost, runScript } from '../support/production';
-
-beforeAll(() => runScript('build'));
+import { eventually, prepareHost } from '../support/production';
 
 async function deploy() {
   const host = await prepareHost();
@@ -88,4 +87,25 @@ it('refuses to start before the database is migrated', async () => {
 
   expect(await server.exitCode).toBe(1);
   expect(server.output).toContain('npm run migrate');
+});
+
+it('takes a setting that is present but empty as unset', async () => {
+  const host = await prepareHost();
+
+  const server = host.start({ HOST: '', PUSH_GATEWAY_URL: '', FEEDBACK_MODEL_COMMENTS: ' ', JWT_SECRET: '' });
+
+  expect(await server.exitCode).toBe(1);
+  expect(server.output.match(/^[A-Z_]{4,} .*/gm)).toEqual(['JWT_SECRET is not set']);
+});
+
+it('migrates once when three processes migrate together', async () => {
+  const host = await prepareHost();
+
+  const runs = await times(3, () => host.run('migrate'));
+
+  expect(runs.map(({ stdout }) => /Applied 001|up to date/.exec(stdout)[0]).sort()).toEqual([
+    'Applied 001',
+    'up to date',
+    'up to date',
+  ]);
 });
