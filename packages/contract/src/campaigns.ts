@@ -119,6 +119,7 @@ export const reachQuery = z.object({
   /** Separated by commas. */
   branchIds: z
     .string()
+    .max(4000)
     .transform((ids) => ids.split(','))
     .pipe(chosenBranchIds),
   groupId: id.optional(),

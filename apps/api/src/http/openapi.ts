@@ -39,7 +39,11 @@ const uploadOf = (fields: z.ZodRawShape) => ({
   body: z.object({ file: z.file(), ...fields }),
 });
 
-const answerOf = (mediaType: string) => ({ 200: { content: { [mediaType]: { schema: z.string() } } } });
+function answersOf(schema: FastifySchema, mediaType?: string) {
+  if (mediaType) return { 200: { content: { [mediaType]: { schema: z.string() } } } };
+  // Only a null schema is written out as an answer without a body.
+  return Object.hasOwn(schema.response ?? {}, 204) ? { 204: z.null() } : schema.response;
+}
 
 function describeRoute(url: string, schema: FastifySchema = {}, config: FastifyContextConfig = {}) {
   const { permission, uploadFields, answersWith } = config;
@@ -52,7 +56,7 @@ function describeRoute(url: string, schema: FastifySchema = {}, config: FastifyC
     description: [schema.description, callers].filter(Boolean).join(' '),
     'x-permission': permission,
     security,
-    response: Object.assign({ default: errorSchema }, answersWith ? answerOf(answersWith) : schema.response),
+    response: Object.assign({ default: errorSchema }, answersOf(schema, answersWith)),
   };
 }
 

@@ -1,15 +1,18 @@
 import { describe, expect, it } from 'vitest';
+import { buildApp } from '../../src/app';
 import { createAccessTokens } from '../../src/services/auth/access-tokens';
 import {
   createFurnishedCafe,
+  documentedFields,
   examples,
   examplesFor,
+  placesIn,
   platformCaller,
   prepare,
   send,
   sendExample,
 } from '../examples';
-import { addMember, bodyOf, createClient, platform, runSql, visitor } from '../support';
+import { addMember, bodyOf, createClient, platform, runSql, server, visitor } from '../support';
 
 const cafe = await createFurnishedCafe();
 
@@ -27,6 +30,41 @@ async function expectAllRefused(caller, requests, status, code) {
   for (const request of requests)
     expect.soft(await send(caller, request), request.route).toMatchObject({ status, body: { code } });
 }
+
+describe('the walk', () => {
+  async function readRouteTable() {
+    const routes = new Set();
+    const app = buildApp(server.context);
+    app.addHook('onRoute', ({ method, url }) => void (method !== 'HEAD' && routes.add(`${method} ${url}`)));
+    await app.ready();
+    await app.close();
+    return routes;
+  }
+
+  const namesOf = (example, fields) => fields.map(({ path }) => `${example.route} ${path.join('.')}`);
+
+  it('has an example in tests/examples for every route that the server has', async () => {
+    expect(new Set(examples.map(({ route }) => route))).toEqual(await readRouteTable());
+  });
+
+  it('has an example of every id that a request may hold', () => {
+    const documented = examples.flatMap((example) =>
+      namesOf(
+        example,
+        documentedFields(example).filter(({ schema }) => schema.format === 'uuid'),
+      ),
+    );
+    const made = examples.flatMap((example) =>
+      namesOf(
+        example,
+        placesIn(example).filter(({ value }) => typeof value === 'function'),
+      ),
+    );
+
+    expect(documented).toContain('POST /orders body.items.0.productId');
+    expect(documented.filter((name) => !made.includes(name))).toEqual([]);
+  });
+});
 
 it.each(['visitor', 'staff', 'manager', 'owner', 'platform'])(
   'answers every route that is open to the %s',

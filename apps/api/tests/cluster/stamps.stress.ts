@@ -4,7 +4,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { addManyRecipients, createCafe, runSql, stamp, times } from '../support';
 import { startCluster } from '../support/cluster';
 
-const size = { stamps: 10_000, cards: 2000, phones: 25 };
+const size = { stamps: 10_000, cards: 2000, phones: 25, faults: 50 };
 
 const cluster = await startCluster(2);
 afterAll(cluster.stop);
@@ -36,12 +36,13 @@ const faults = {
   'database silenced': silenceDatabase,
 };
 
-async function causeFaults(until: AbortSignal) {
-  while (!until.aborted) {
-    for (const [name, fault] of Object.entries(faults)) {
-      await sleep(400);
-      if (!until.aborted) await Promise.resolve(fault()).then(() => count(name));
-    }
+async function causeFaults() {
+  const names = Object.keys(faults);
+  for (let turn = 0; turn < size.faults; turn++) {
+    while (acknowledged.length <= (turn * size.stamps) / size.faults) await sleep(10);
+    const name = names[turn % names.length];
+    await faults[name]();
+    count(name);
   }
 }
 
@@ -68,11 +69,7 @@ beforeAll(async () => {
     }
   }
 
-  const finished = new AbortController();
-  await Promise.all([
-    times(size.phones, serveQueue).finally(() => finished.abort()),
-    causeFaults(finished.signal),
-  ]);
+  await Promise.all([times(size.phones, serveQueue), causeFaults()]);
   console.table(tally);
 }, 900_000);
 
