@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheets } from '../../stores/sheets';
 import { colors, radius, space } from '../../theme';
 import { IconButton } from './IconButton';
 import { Column, Inline } from './Layout';
+import { useFocusedFieldInView } from './scrolling';
 import { Text } from './Text';
 import { ToastOutlet } from './ToastHost';
 
@@ -23,6 +25,31 @@ interface Props {
   children: ReactNode;
 }
 
+const countSheet = (step: 1 | -1) =>
+  useSheets.setState(({ shownCount }) => ({ shownCount: shownCount + step }));
+
+/** A modal's content is unmounted once iOS has dismissed it. `onModalHide` comes before that. */
+function Presence({ onGone }: { onGone: () => void }) {
+  const leave = useEffectEvent(onGone);
+  useEffect(() => {
+    countSheet(1);
+    return () => {
+      countSheet(-1);
+      leave();
+    };
+  }, []);
+  return null;
+}
+
+function ScrollingContent(content: Pick<ViewProps, 'style' | 'children'>) {
+  const { scrollViewRef, contentRef } = useFocusedFieldInView();
+  return (
+    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+      <View ref={contentRef} collapsable={false} {...content} />
+    </ScrollView>
+  );
+}
+
 export function Sheet({ title, isOpen, onClose, onClosed, holdsList, toolbar, footer, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -34,7 +61,6 @@ export function Sheet({ title, isOpen, onClose, onClosed, holdsList, toolbar, fo
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onModalWillShow={Keyboard.dismiss}
-      onModalHide={() => onClosed?.()}
       deviceHeight={frame.height}
       backdropColor={colors.navy}
       backdropOpacity={0.5}
@@ -63,18 +89,15 @@ export function Sheet({ title, isOpen, onClose, onClosed, holdsList, toolbar, fo
           {holdsList ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={[styles.content, Boolean(footer) && styles.aboveFooter]}
-            >
+            <ScrollingContent style={[styles.content, Boolean(footer) && styles.aboveFooter]}>
               {children}
-            </ScrollView>
+            </ScrollingContent>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
       {isOpen && <ToastOutlet />}
+      <Presence onGone={() => !isOpen && onClosed?.()} />
     </Modal>
   );
 }
