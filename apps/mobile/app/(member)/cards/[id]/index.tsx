@@ -2,11 +2,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { CardDetail } from '../../../../src/components/cards/CardDetail';
 import { QueryScreen } from '../../../../src/components/ui';
-import { useCard } from '../../../../src/hooks/cards';
+import { useCard, useCardHistory } from '../../../../src/hooks/cards';
 
 export default function CardScreen() {
   const { t } = useTranslation();
-  const query = useCard(useLocalSearchParams<{ id: string }>().id);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCard(id);
+  // Asked for here, so that it loads beside the card and not after it.
+  useCardHistory(id);
 
   return (
     <QueryScreen title={t('scan.customer')} query={query}>
