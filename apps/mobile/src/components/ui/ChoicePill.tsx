@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.tight,
     // Beside a title, it is the pill's label that gives way.
     flexShrink: 10_000,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
@@ -49,6 +49,7 @@ interface Props<Item> {
 /** A screen's whole scrolling body. Don't nest it in another scroll view; use `header` and `footer`. */
 export function ReorderList<Item extends { id: string }>(props: Props<Item>) {
   const { items, nameOf, renderItem, onReorder, header, footer, empty } = props;
+  const [isDragging, setIsDragging] = useState(false);
 
   function move(item: Item, step: number) {
     const reordered = items.filter((other) => other !== item);
@@ -70,10 +71,17 @@ export function ReorderList<Item extends { id: string }>(props: Props<Item>) {
           </View>
         </ScaleDecorator>
       )}
-      onDragBegin={haptics.tick}
-      onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
+      onDragBegin={() => {
+        haptics.tick();
+        setIsDragging(true);
+      }}
+      onDragEnd={({ data, from, to }) => {
+        setIsDragging(false);
+        if (from !== to) onReorder(data);
+      }}
       // Leaves sideways swipes to iOS's swipe back, and lets a scroll, which starts at 10 points, come first.
-      activationDistance={20}
+      // A row that has been picked up follows the finger at once.
+      activationDistance={isDragging ? 1 : 20}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.spaced}
       ListFooterComponent={footer}
