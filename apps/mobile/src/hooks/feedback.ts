@@ -9,7 +9,6 @@ import type {
 } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { api } from '../lib/api/client';
-import { useMembership } from './membership';
 import { useAction, useList, useRecord } from './requests';
 import { useLocalize } from './wording';
 
@@ -54,9 +53,4 @@ export function useFormTitleById() {
     const form = forms?.find(({ id }) => id === formId);
     return form && titleOf(form);
   };
-}
-
-export function useBranchName() {
-  const { branches } = useMembership();
-  return (branchId?: string) => branches.find(({ id }) => id === branchId)?.name;
 }

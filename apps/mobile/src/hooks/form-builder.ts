@@ -3,7 +3,13 @@ import type { FeedbackForm, FormFields } from '@mohur/contract';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { api } from '../lib/api/client';
-import { blankDraft, draftOf, finishedDraft, formDraftSchema, type FormDraft } from '../lib/form-drafts';
+import {
+  blankDraft,
+  draftOf,
+  finishedDraft,
+  formDraftSchema,
+  type FormDraft,
+} from '../lib/feedback/form-drafts';
 import { readStored, removeStored, writeStored } from '../lib/storage';
 import { useMembership } from './membership';
 import { useAction } from './requests';

@@ -1,11 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent } from 'react';
 import { useForm, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { confirm } from '../stores/confirmation';
-import { useSession } from '../stores/session';
 
 /** When fresher `values` arrive, they replace only the fields that the person hasn't changed. */
 export function useSchemaForm<Values extends FieldValues, Output>(
@@ -19,19 +15,10 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   });
 }
 
-export function useAskBeforeLeaving(hasChanges: boolean) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isSignedIn = useSession((session) => session.status === 'signedIn');
-
-  usePreventRemove(hasChanges && isSignedIn, async ({ data }) => {
-    const agreed = await confirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      action: t('common.discard'),
-      dismissal: t('common.keepEditing'),
-      destructive: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
-  });
+/** Calls `finish` from an effect, after the render that lifted the question about discarding changes. */
+export function useAfterSave(isSaved: boolean, finish: () => void) {
+  const onSaved = useEffectEvent(finish);
+  useEffect(() => {
+    if (isSaved) onSaved();
+  }, [isSaved]);
 }

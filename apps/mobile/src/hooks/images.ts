@@ -3,21 +3,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { announceProblem } from '../lib/announcements';
-import { api } from '../lib/api/client';
 import { useDevice } from '../lib/device';
 import type { PickedFile } from '../lib/device/picked-file';
+import { useUpload } from './requests';
 
 export const imageUploadKey = ['/images'];
 
 export function usePhotoUpload(onUploaded: (url: string) => void) {
   const { t } = useTranslation();
   const { pickPhoto } = useDevice();
-  const [progress, setProgress] = useState(0);
+  const { send, progress } = useUpload();
   const [isDenied, setIsDenied] = useState(false);
   const upload = useMutation({
     mutationKey: imageUploadKey,
-    mutationFn: (photo: PickedFile) => api.upload<UploadedImage>('/images', photo.toForm(), setProgress),
-    onMutate: () => setProgress(0),
+    mutationFn: (photo: PickedFile) => send<UploadedImage>('/images', photo.toForm()),
     onSuccess: ({ url }) => onUploaded(url),
   });
 

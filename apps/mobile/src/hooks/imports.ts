@@ -9,16 +9,14 @@ import {
 } from '@mohur/contract';
 import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { haptics } from '../lib/announcements';
-import { api } from '../lib/api/client';
 import { describeFailure, isRefusedWith } from '../lib/api/failures';
 import { useDevice } from '../lib/device';
 import type { PickedFile } from '../lib/device/picked-file';
-import { useSession } from '../stores/session';
-import { useAction } from './requests';
+import { useInterceptBack } from './navigation';
+import { useAction, useUpload } from './requests';
 
 export interface ImportDraft extends ImportColumns {
   kind: ImportKind;
@@ -26,7 +24,7 @@ export interface ImportDraft extends ImportColumns {
   programId?: string;
 }
 
-export type ImportStep =
+type ImportStep =
   | { name: 'file' }
   | { name: 'columns'; draft: ImportDraft }
   | { name: 'review'; draft: ImportDraft; preview: ImportResult }
@@ -35,8 +33,7 @@ export type ImportStep =
 /** Going back returns to the step before, until the import is done. */
 export function useImportSteps() {
   const [step, setStep] = useState<ImportStep>({ name: 'file' });
-  const isSignedIn = useSession((session) => session.status === 'signedIn');
-  usePreventRemove(isSignedIn && (step.name === 'columns' || step.name === 'review'), () =>
+  useInterceptBack(step.name === 'columns' || step.name === 'review', () =>
     setStep(step.name === 'review' ? { name: 'columns', draft: step.draft } : { name: 'file' }),
   );
   return [step, setStep] as const;
@@ -54,15 +51,6 @@ function toForm(file: PickedFile, options: { mapping: ColumnMapping; programId?:
   form.append('dryRun', String(options.dryRun));
   if (options.programId) form.append('programId', options.programId);
   return form;
-}
-
-function useUpload() {
-  const [progress, setProgress] = useState(0);
-  function send<Answer>(path: string, form: FormData, key?: string) {
-    setProgress(0);
-    return api.upload<Answer>(path, form, setProgress, key);
-  }
-  return { send, progress };
 }
 
 export function useImportFile(kind: ImportKind, onRead: (draft: ImportDraft) => void) {
@@ -114,5 +102,5 @@ export function useConfirmImport(draft: ImportDraft, onDone: (result: ImportResu
     onDone(await send<ImportResult>(`/imports/${draft.kind}`, form, key));
     haptics.success();
   });
-  return { confirm: mutate, progress, isPending };
+  return { start: mutate, progress, isPending };
 }

@@ -18,6 +18,11 @@ export const useCan = (permission: Permission) => can(useMembership().role, perm
 
 export const useActiveBranches = () => useMembership().branches.filter((branch) => branch.active);
 
+export const useActiveBranchIds = () => useActiveBranches().map((branch) => branch.id);
+
+export const useBranchName = (branchId: string | undefined) =>
+  useMembership().branches.find((branch) => branch.id === branchId)?.name;
+
 /** The remembered branch while it is still the member's, and otherwise their first. */
 export function useCurrentBranch(): BranchSummary | undefined {
   const branches = useActiveBranches();

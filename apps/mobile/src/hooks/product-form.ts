@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { z } from 'zod';
 import { formatEditableAmount } from '../lib/format';
 import { useSchemaForm } from './forms';
-import { useActiveBranches, useMembership } from './membership';
+import { useActiveBranchIds, useMembership } from './membership';
 
 /** The contract's product, with its prices as they are typed. */
 function typedProductFields(currency: string) {
@@ -61,7 +61,7 @@ const blankProduct = {
 
 export function useProductForm(product: Product | undefined, categoryId = '') {
   const { currency } = useMembership().business;
-  const branchIds = useActiveBranches().map((branch) => branch.id);
+  const branchIds = useActiveBranchIds();
   const schema = useMemo(() => typedProductFields(currency), [currency]);
   return useSchemaForm(schema, product ? asTyped(product) : { ...blankProduct, categoryId, branchIds });
 }

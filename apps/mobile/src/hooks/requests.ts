@@ -109,3 +109,13 @@ export function usePostOnce() {
     }
   };
 }
+
+/** Sends files, and follows the share of the latest one that has gone. */
+export function useUpload() {
+  const [progress, setProgress] = useState(0);
+  function send<Answer>(path: string, form: FormData, key?: string) {
+    setProgress(0);
+    return api.upload<Answer>(path, form, setProgress, key);
+  }
+  return { send, progress };
+}

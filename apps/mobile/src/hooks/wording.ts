@@ -15,3 +15,13 @@ export function useMoney() {
   const { currency } = useMembership().business;
   return (minorUnits: number) => formatMoney(minorUnits, currency);
 }
+
+/** `America/New_York` is New York, in America. A place that the catalogue lacks keeps its English name. */
+export function usePlaceOfZone() {
+  const { t } = useTranslation();
+  const localNames: Record<string, string> = t('timeZonePlaces', { returnObjects: true });
+  return (zone: string) => {
+    const parts = zone.split('/').map((part) => localNames[part] ?? part.replaceAll('_', ' '));
+    return { city: parts.at(-1) ?? zone, region: parts.at(-2) };
+  };
+}

@@ -1,5 +1,4 @@
 import { membershipSchema, type Membership, type SignedIn, type Tokens } from '@mohur/contract';
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { answerQuestion } from '../stores/confirmation';
 import { useSession, type SessionEnding } from '../stores/session';
@@ -8,7 +7,7 @@ import { hideToast } from '../stores/toast';
 import { queryClient } from './api/query-client';
 import { storedCache } from './api/stored-cache';
 import { secureTokenStorage, type TokenStorage } from './device/token-storage';
-import { readStored } from './storage';
+import { readStored, removeStored, writeStored } from './storage';
 
 const membershipKey = 'mohur.membership';
 
@@ -29,7 +28,7 @@ export async function keepTokens(next: Tokens | null) {
 export async function keepMembership(membership: Membership) {
   // What hasn't changed keeps its identity, so that a check with no news renders nothing.
   useSession.setState((session) => ({ membership: replaceEqualDeep(session.membership, membership) }));
-  await AsyncStorage.setItem(membershipKey, JSON.stringify(membership));
+  await writeStored(membershipKey, membership);
 }
 
 export async function clearCachedData() {
@@ -60,5 +59,5 @@ export async function endSession(status: SessionEnding) {
   useStampAttempts.setState({}, true);
   answerQuestion(false);
   hideToast();
-  await Promise.all([keepTokens(null), AsyncStorage.removeItem(membershipKey), clearCachedData()]);
+  await Promise.all([keepTokens(null), removeStored(membershipKey), clearCachedData()]);
 }

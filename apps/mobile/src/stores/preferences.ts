@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export const appLanguages = ['az', 'en'] as const;
-export type AppLanguage = (typeof appLanguages)[number];
+type AppLanguage = (typeof appLanguages)[number];
 
 interface Preferences {
   language: AppLanguage;

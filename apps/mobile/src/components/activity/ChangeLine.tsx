@@ -6,8 +6,7 @@ import {
   type ActivityField,
 } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { usePlaceOfZone } from '../../hooks/branches';
-import { useMoney } from '../../hooks/wording';
+import { useMoney, usePlaceOfZone } from '../../hooks/wording';
 import { formatPhone } from '../../lib/format';
 import { Caption } from '../ui';
 

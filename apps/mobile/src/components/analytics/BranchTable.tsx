@@ -26,54 +26,57 @@ function sortBranches(branches: Analytics['branches'], { by, order }: Sorting) {
 }
 
 /** The names stay put while the figures scroll sideways, so every row has one fixed height. */
+function useCellStyle() {
+  const { fontScale } = useWindowDimensions();
+  return [styles.cell, { height: sizes.control * Math.max(1, fontScale) }];
+}
+
+function FigureColumn({ name, branches, sorting, onSort }: Props & { name: FigureName }) {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const look = useFigureLooks()[name];
+  const cell = useCellStyle();
+  const label = t(`analytics.figures.${name}`);
+  const isSorted = name === sorting.by;
+  const nextOrder = isSorted && sorting.order === 'highestFirst' ? 'lowestFirst' : 'highestFirst';
+  return (
+    <View style={isSorted && styles.sorted}>
+      <Touchable
+        aria-label={t(`analytics.sorting.${isSorted ? sorting.order : 'sortBy'}`, { label })}
+        onPress={() => onSort({ by: name, order: nextOrder })}
+        style={[cell, styles.figure]}
+      >
+        {isSorted && <Icon name={sorting.order === 'highestFirst' ? 'arrow-down' : 'arrow-up'} size={14} />}
+        <Caption
+          color={isSorted ? 'navy' : 'secondary'}
+          numberOfLines={2}
+          style={[styles.heading, { maxWidth: 84 * fontScale }]}
+        >
+          {label}
+        </Caption>
+      </Touchable>
+      {branches.map((branch) => {
+        const value = branch[name];
+        const shown = value === null ? noValue : look.formatShort(value);
+        return (
+          <View
+            key={branch.branchId}
+            accessible
+            aria-label={`${branch.name}, ${label}: ${shown}`}
+            style={[cell, styles.figure, styles.ruled]}
+          >
+            <Text variant={isSorted ? 'strong' : 'body'}>{shown}</Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
 export function BranchTable({ branches, sorting, onSort }: Props) {
   const { t } = useTranslation();
-  const looks = useFigureLooks();
-  const { fontScale } = useWindowDimensions();
-  const cell = [styles.cell, { height: sizes.control * Math.max(1, fontScale) }];
+  const cell = useCellStyle();
   const rows = sortBranches(branches, sorting);
-
-  function sortBy(by: FigureName) {
-    const isReversing = sorting.by === by && sorting.order === 'highestFirst';
-    onSort({ by, order: isReversing ? 'lowestFirst' : 'highestFirst' });
-  }
-
-  function column(name: FigureName) {
-    const label = t(`analytics.figures.${name}`);
-    const isSorted = name === sorting.by;
-    return (
-      <View key={name} style={isSorted && styles.sorted}>
-        <Touchable
-          aria-label={t(`analytics.sorting.${isSorted ? sorting.order : 'sortBy'}`, { label })}
-          onPress={() => sortBy(name)}
-          style={[cell, styles.figure]}
-        >
-          {isSorted && <Icon name={sorting.order === 'highestFirst' ? 'arrow-down' : 'arrow-up'} size={14} />}
-          <Caption
-            color={isSorted ? 'navy' : 'secondary'}
-            numberOfLines={2}
-            style={[styles.heading, { maxWidth: 84 * fontScale }]}
-          >
-            {label}
-          </Caption>
-        </Touchable>
-        {rows.map((branch) => {
-          const value = branch[name];
-          const shown = value === null ? noValue : looks[name].formatShort(value);
-          return (
-            <View
-              key={branch.branchId}
-              accessible
-              aria-label={`${branch.name}, ${label}: ${shown}`}
-              style={[cell, styles.figure, styles.ruled]}
-            >
-              <Text variant={isSorted ? 'strong' : 'body'}>{shown}</Text>
-            </View>
-          );
-        })}
-      </View>
-    );
-  }
 
   return (
     <Panel style={styles.table}>
@@ -89,7 +92,11 @@ export function BranchTable({ branches, sorting, onSort }: Props) {
           </View>
         ))}
       </View>
-      <ScrollView horizontal>{figureNames.map(column)}</ScrollView>
+      <ScrollView horizontal>
+        {figureNames.map((name) => (
+          <FigureColumn key={name} name={name} branches={rows} sorting={sorting} onSort={onSort} />
+        ))}
+      </ScrollView>
     </Panel>
   );
 }

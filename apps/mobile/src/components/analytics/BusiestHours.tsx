@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { formatNumber } from '../../lib/format';
-import { Chip, IconButton, Inline, Panel, Row, RowGroup, Section, Sheet, Text } from '../ui';
+import { ChipGroup, Panel, Row, RowGroup, Section, Text } from '../ui';
 import { ChartFrame, chartStyle } from './ChartFrame';
+import { ChartReading } from './ChartReading';
 import { countLook, loyaltyLook } from './figures';
 
 type Hours = SalesAnalytics['hours'];
 type Counted = 'stamps' | 'orders';
 
+const countables: Counted[] = ['orders', 'stamps'];
 const usualDay = { firstHour: 9, lastHour: 18 };
 
 const clockHour = (hour: number) => String(hour).padStart(2, '0');
@@ -24,7 +26,6 @@ function workingHours(hours: Hours) {
 function HourlyChart({ hours, counted }: { hours: Hours; counted: Counted }) {
   const { t } = useTranslation();
   const [touchedIndex, setTouchedIndex] = useState<number>();
-  const [isListOpen, setIsListOpen] = useState(false);
 
   const values = hours.map((hour) => hour[counted]);
   const reading = (hour: Hours[number]) => `${hourName(hour.hour)}: ${formatNumber(hour[counted])}`;
@@ -56,17 +57,12 @@ function HourlyChart({ hours, counted }: { hours: Hours; counted: Counted }) {
           />
         )}
       </ChartFrame>
-      <Inline>
-        <Text variant="label" color={touched ? 'navy' : 'secondary'} aria-live="polite" fill>
-          {touched ? reading(touched) : summary}
-        </Text>
-        <IconButton
-          icon="list-outline"
-          label={t('analytics.hourByHour')}
-          onPress={() => setIsListOpen(true)}
-        />
-      </Inline>
-      <Sheet title={label} isOpen={isListOpen} onClose={() => setIsListOpen(false)}>
+      <ChartReading
+        title={label}
+        touched={touched && reading(touched)}
+        summary={summary}
+        listLabel={t('analytics.hourByHour')}
+      >
         <RowGroup>
           {hours.map((hour) => (
             <Row
@@ -76,7 +72,7 @@ function HourlyChart({ hours, counted }: { hours: Hours; counted: Counted }) {
             />
           ))}
         </RowGroup>
-      </Sheet>
+      </ChartReading>
     </>
   );
 }
@@ -89,16 +85,11 @@ export function BusiestHours({ hours }: { hours: Hours }) {
   return (
     <Section title={t('analytics.busiestHours')}>
       <Panel>
-        <Inline gap="small" role="radiogroup" wrap>
-          {(['orders', 'stamps'] as const).map((name) => (
-            <Chip
-              key={name}
-              label={t(`analytics.figures.${name}`)}
-              selected={name === counted}
-              onPress={() => setCounted(name)}
-            />
-          ))}
-        </Inline>
+        <ChipGroup
+          choices={countables.map((value) => ({ value, label: t(`analytics.figures.${value}`) }))}
+          value={counted}
+          onChange={setCounted}
+        />
         <HourlyChart key={counted} hours={workingHours(hours)} counted={counted} />
       </Panel>
     </Section>

@@ -1,12 +1,12 @@
 import type { AnalyticsQuery, Insight } from '@mohur/contract';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { i18n } from '../../i18n';
-import { formatNumber } from '../../lib/format';
+import { formatNumber, formatPercent, formatRating } from '../../lib/format';
 import { openTab } from '../../lib/navigation';
 import { colors, radius, space } from '../../theme';
 import { Caption, Column, Icon, Text, Touchable, type IconName } from '../ui';
-import { formatPercent, formatRating } from './figures';
 import { openWinBackCampaign } from './win-back';
 
 interface Advice {
@@ -57,6 +57,7 @@ function adviceFor(insight: Insight, { days, branchId }: AnalyticsQuery): Advice
 }
 
 export function Insights({ insights, filters }: { insights: Insight[]; filters: AnalyticsQuery }) {
+  const { t } = useTranslation();
   if (insights.length === 0) return null;
   return (
     <View style={styles.card}>
@@ -69,7 +70,7 @@ export function Insights({ insights, filters }: { insights: Insight[]; filters: 
               <Text variant="label" color="onNavy">
                 {finding}
               </Text>
-              <Caption color="secondaryOnNavy">{i18n.t(`insights.actions.${insight.kind}`)}</Caption>
+              <Caption color="secondaryOnNavy">{t(`insights.actions.${insight.kind}`)}</Caption>
             </Column>
             <Icon name="chevron-forward" size={18} color="secondaryOnNavy" />
           </Touchable>

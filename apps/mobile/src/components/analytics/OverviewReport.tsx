@@ -5,8 +5,7 @@ import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAnalytics } from '../../hooks/analytics';
 import { openTab } from '../../lib/navigation';
 import { space } from '../../theme';
-import { EmptyState, FigureGrid, QueryView, Section } from '../ui';
-import { bodyPadding, usePullToRefresh } from '../ui/scrolling';
+import { bodyPadding, EmptyState, FigureGrid, QueryView, Section, usePullToRefresh } from '../ui';
 import { figureNames, useFigureLooks, type FigureName } from './figures';
 import { FigureTile } from './FigureTile';
 import { Insights } from './Insights';
@@ -15,8 +14,51 @@ import { TrendPanel } from './TrendPanel';
 const isQuiet = ({ totals, previous }: Analytics) =>
   figureNames.every((name) => !totals[name] && !previous[name]);
 
-export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
+function QuietPeriod() {
   const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="stats-chart-outline"
+      title={t('analytics.nothingInPeriod')}
+      message={t('analytics.quietHint')}
+      action={{
+        label: t('home.scan'),
+        icon: 'scan-outline',
+        onPress: () => openTab('/scan'),
+      }}
+    />
+  );
+}
+
+interface AllFiguresProps {
+  analytics: Analytics;
+  charted: FigureName;
+  onChart: (name: FigureName) => void;
+}
+
+function AllFigures({ analytics, charted, onChart }: AllFiguresProps) {
+  const { t } = useTranslation();
+  const looks = useFigureLooks();
+  return (
+    <Section title={t('analytics.allFigures')}>
+      <FigureGrid>
+        {figureNames.map((name) => (
+          <FigureTile
+            key={name}
+            label={t(`analytics.figures.${name}`)}
+            look={looks[name]}
+            total={analytics.totals[name]}
+            previous={analytics.previous[name]}
+            selected={name === charted}
+            onPress={() => onChart(name)}
+          />
+        ))}
+      </FigureGrid>
+    </Section>
+  );
+}
+
+export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
   const query = useAnalytics(filters);
   const pull = usePullToRefresh(query.refetch);
   const looks = useFigureLooks();
@@ -34,16 +76,7 @@ export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
         {(analytics) => (
           <>
             {isQuiet(analytics) ? (
-              <EmptyState
-                icon="stats-chart-outline"
-                title={t('analytics.nothingInPeriod')}
-                message={t('analytics.quietHint')}
-                action={{
-                  label: t('home.scan'),
-                  icon: 'scan-outline',
-                  onPress: () => openTab('/scan'),
-                }}
-              />
+              <QuietPeriod />
             ) : (
               <TrendPanel
                 key={`${charted} ${filters.days} ${filters.branchId}`}
@@ -55,23 +88,7 @@ export function OverviewReport({ filters }: { filters: AnalyticsQuery }) {
               />
             )}
             <Insights insights={analytics.insights} filters={filters} />
-            {!isQuiet(analytics) && (
-              <Section title={t('analytics.allFigures')}>
-                <FigureGrid>
-                  {figureNames.map((name) => (
-                    <FigureTile
-                      key={name}
-                      label={t(`analytics.figures.${name}`)}
-                      look={looks[name]}
-                      total={analytics.totals[name]}
-                      previous={analytics.previous[name]}
-                      selected={name === charted}
-                      onPress={() => chart(name)}
-                    />
-                  ))}
-                </FigureGrid>
-              </Section>
-            )}
+            {!isQuiet(analytics) && <AllFigures analytics={analytics} charted={charted} onChart={chart} />}
           </>
         )}
       </QueryView>

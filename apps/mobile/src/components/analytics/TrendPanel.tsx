@@ -2,8 +2,9 @@ import type { LocalDate } from '@mohur/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate, formatShortWeekday } from '../../lib/format';
-import { Caption, Column, IconButton, Inline, Panel, Row, RowGroup, Sheet, Tag, Text } from '../ui';
+import { Caption, Column, Inline, Panel, Row, RowGroup, Tag, Text } from '../ui';
 import { describeChange } from './change';
+import { ChartReading } from './ChartReading';
 import { DailyChart, type DayValue } from './DailyChart';
 import { noValue, type FigureLook, type FigureName } from './figures';
 
@@ -26,7 +27,6 @@ const highestOf = (days: DayValue[]) =>
 export function TrendPanel({ name, look, total, previous, days, note }: Props) {
   const { t } = useTranslation();
   const [touchedDate, setTouchedDate] = useState<LocalDate>();
-  const [isListOpen, setIsListOpen] = useState(false);
 
   const label = t(`analytics.figures.${name}`);
   const worded = (value: number | null) => (value === null ? noValue : look.format(value));
@@ -56,13 +56,12 @@ export function TrendPanel({ name, look, total, previous, days, note }: Props) {
         <Caption>{t('analytics.periodBefore', { value: worded(previous) })}</Caption>
       </Column>
       <DailyChart days={days} look={look} description={`${label}. ${summary}`} onTouch={setTouchedDate} />
-      <Inline>
-        <Text variant="label" color={touched ? 'navy' : 'secondary'} aria-live="polite" fill>
-          {touched ? reading(touched) : summary}
-        </Text>
-        <IconButton icon="list-outline" label={t('analytics.dayByDay')} onPress={() => setIsListOpen(true)} />
-      </Inline>
-      <Sheet title={label} isOpen={isListOpen} onClose={() => setIsListOpen(false)}>
+      <ChartReading
+        title={label}
+        touched={touched && reading(touched)}
+        summary={summary}
+        listLabel={t('analytics.dayByDay')}
+      >
         <Text color="secondary">
           {t(`analytics.definitions.${name}`)} {t('analytics.partialDays')}
         </Text>
@@ -71,7 +70,7 @@ export function TrendPanel({ name, look, total, previous, days, note }: Props) {
             <Row key={date} label={dayName(date)} trailing={<Text>{worded(value)}</Text>} />
           ))}
         </RowGroup>
-      </Sheet>
+      </ChartReading>
     </Panel>
   );
 }

@@ -1,7 +1,8 @@
 import { i18n } from '../../i18n';
+import { formatPercent } from '../../lib/format';
 import type { Tone } from '../../theme';
 import type { IconName } from '../ui';
-import { formatPercent, type FigureLook } from './figures';
+import type { FigureLook } from './figures';
 
 interface Change {
   label: string;

@@ -1,6 +1,6 @@
 import { currencyDecimals, type Figures } from '@mohur/contract';
 import { useMembership } from '../../hooks/membership';
-import { currencySymbol, formatMoney, formatNumber } from '../../lib/format';
+import { currencySymbol, formatMoney, formatNumber, formatPercent, formatRating } from '../../lib/format';
 
 export type FigureName = keyof Figures;
 
@@ -30,10 +30,6 @@ export interface FigureLook {
 }
 
 export const noValue = '–';
-
-export const formatPercent = (share: number) => `${formatNumber(share * 100)}%`;
-
-export const formatRating = (rating: number) => formatNumber(rating, 1);
 
 const wordedBy = (format: FigureLook['format']) => ({ format, formatShort: format, formatAxis: format });
 

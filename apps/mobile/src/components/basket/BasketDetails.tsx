@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Basket } from '../../hooks/basket';
 import { CustomerLine } from '../customers/CustomerLine';
 import { CustomerSheet } from '../customers/CustomerSheet';
-import { Field } from '../forms';
-import { Button, IconButton, Panel, TextBox } from '../ui';
+import { LabelledTextBox } from '../forms';
+import { Button, IconButton, Panel } from '../ui';
 
 export function BasketDetails({ basket, isCustomerFixed }: { basket: Basket; isCustomerFixed: boolean }) {
   const { t } = useTranslation();
@@ -20,17 +20,15 @@ export function BasketDetails({ basket, isCustomerFixed }: { basket: Basket; isC
 
   return (
     <>
-      <Field label={t('basket.table')}>
-        <TextBox
-          label={t('basket.table')}
-          placeholder={t('basket.tableExample')}
-          value={basket.tableLabel}
-          onChangeText={(tableLabel) => basket.change({ tableLabel })}
-          maxLength={orderLimits.label}
-          autoCorrect={false}
-          returnKeyType="done"
-        />
-      </Field>
+      <LabelledTextBox
+        label={t('basket.table')}
+        placeholder={t('basket.tableExample')}
+        value={basket.tableLabel}
+        onChangeText={(tableLabel) => basket.change({ tableLabel })}
+        maxLength={orderLimits.label}
+        autoCorrect={false}
+        returnKeyType="done"
+      />
       {basket.customer ? (
         <Panel>
           <CustomerLine customer={basket.customer} trailing={!isCustomerFixed && removeCustomer} />
@@ -43,15 +41,13 @@ export function BasketDetails({ basket, isCustomerFixed }: { basket: Basket; isC
           onPress={() => setIsChoosing(true)}
         />
       )}
-      <Field label={t('basket.note')}>
-        <TextBox
-          multiline
-          label={t('basket.note')}
-          value={basket.note}
-          onChangeText={(note) => basket.change({ note })}
-          maxLength={orderLimits.note}
-        />
-      </Field>
+      <LabelledTextBox
+        multiline
+        label={t('basket.note')}
+        value={basket.note}
+        onChangeText={(note) => basket.change({ note })}
+        maxLength={orderLimits.note}
+      />
       <CustomerSheet
         isOpen={isChoosing}
         onClose={() => setIsChoosing(false)}

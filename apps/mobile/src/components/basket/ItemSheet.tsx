@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocalize } from '../../hooks/wording';
 import { dotted, formatMoney } from '../../lib/format';
-import { Field } from '../forms';
-import { Button, Inline, Sheet, Stepper, TextBox } from '../ui';
+import { LabelledTextBox } from '../forms';
+import { Button, Inline, Sheet, Stepper } from '../ui';
 import { OptionTiles } from './OptionTiles';
 
 /** The line's choices that the product still has, with the first of any "choose one" group that lacks one. */
@@ -62,14 +62,12 @@ export function ItemSheet({ product, line, agreed, onDone, onClosed }: Props) {
           onChange={setChoiceIds}
         />
       ))}
-      <Field label={t('basket.itemNote')}>
-        <TextBox
-          label={t('basket.itemNote')}
-          value={note}
-          onChangeText={setNote}
-          maxLength={orderLimits.note}
-        />
-      </Field>
+      <LabelledTextBox
+        label={t('basket.itemNote')}
+        value={note}
+        onChangeText={setNote}
+        maxLength={orderLimits.note}
+      />
     </Sheet>
   );
 }

@@ -1,12 +1,12 @@
 import { settleOrder, type Order } from '@mohur/contract';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBasket } from '../../hooks/basket';
 import { useBasketDiscount } from '../../hooks/campaigns';
-import { useMembership } from '../../hooks/membership';
+import { useAfterSave } from '../../hooks/forms';
+import { useBranchName } from '../../hooks/membership';
 import { useMenu } from '../../hooks/menu';
+import { useSteps } from '../../hooks/navigation';
 import { useSaveOrder } from '../../hooks/orders';
-import { useSteps } from '../../hooks/steps';
 import { useMoney } from '../../hooks/wording';
 import { announceSuccess } from '../../lib/announcements';
 import { refusalOf } from '../../lib/api/failures';
@@ -24,7 +24,7 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
   const { t } = useTranslation();
   const money = useMoney();
   const isOffline = useIsOffline();
-  const branch = useMembership().branches.find(({ id }) => id === branchId);
+  const branchName = useBranchName(branchId);
   const menu = useMenu(branchId);
   const basket = useBasket(menu.data, order);
   const campaign = useBasketDiscount(branchId, basket.input.customerId, order);
@@ -34,19 +34,14 @@ export function OrderEditor({ branchId, order }: { branchId: string; order?: Ord
     isSaved: save.isSuccess,
   });
 
-  const finish = useEffectEvent(({ number }: Order) => {
-    announceSuccess(t(order ? 'basket.changed' : 'basket.placed', { number }));
+  useAfterSave(save.isSuccess, () => {
+    announceSuccess(t(order ? 'basket.changed' : 'basket.placed', { number: save.data?.number }));
     goBack();
   });
 
-  // Leaves from an effect, after the render that lifted the question about discarding changes.
-  useEffect(() => {
-    if (save.data) finish(save.data);
-  }, [save.data]);
-
   const frame = {
     title: order ? t('orders.numbered', { number: order.number }) : t('orders.add'),
-    subtitle: branch?.name,
+    subtitle: branchName,
   };
   const bill = settleOrder(basket.lines, campaign);
   const total = money(bill.total);

@@ -1,7 +1,7 @@
 import type { Branch } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Caption, Column, Icon, IconTile, Inline, Panel, Tag, Text } from '../ui';
+import { Caption, Chevron, Column, IconTile, Inline, Panel, Tag, Text } from '../ui';
 
 const stateTones = { open: 'success', closed: 'neutral', noHours: 'neutral', deactivated: 'danger' } as const;
 
@@ -25,7 +25,7 @@ export function BranchRow({ branch }: { branch: Branch }) {
             <Tag label={t(`branches.states.${state}`)} tone={stateTones[state]} />
           </Inline>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
     </Panel>
   );

@@ -1,3 +1,4 @@
+import { everyWeekday } from '@mohur/contract';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { formatWeekday } from '../../lib/format';
 import { Field, useField, type FieldProps } from '../forms';
 import { Button, Caption, Column, Row, RowGroup, Sheet } from '../ui';
 import { DayPeriods } from './DayPeriods';
-import { onEveryDay, periodsOn, weekdays, withDayReplaced, type TimeRange } from './week';
+import { onEveryDay, periodsOn, withDayReplaced, type TimeRange } from './week';
 
 function DaySummary({ ranges }: { ranges: TimeRange[] }) {
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function HoursField<Values extends FieldValues, Output>(props: FieldProps
   return (
     <Field {...frame}>
       <RowGroup>
-        {weekdays.map((day) => (
+        {everyWeekday.map((day) => (
           <Row
             key={day}
             label={formatWeekday(day)}

@@ -1,8 +1,6 @@
-import type { OpeningPeriod } from '@mohur/contract';
+import { everyWeekday, type OpeningPeriod } from '@mohur/contract';
 
 export type TimeRange = Omit<OpeningPeriod, 'day'>;
-
-export const weekdays = [1, 2, 3, 4, 5, 6, 7];
 
 export const workingDay: TimeRange = { open: '09:00', close: '18:00' };
 export const evening: TimeRange = { open: '19:00', close: '23:00' };
@@ -12,7 +10,7 @@ export const periodsOn = (day: number, hours: OpeningPeriod[]) =>
 
 const onDay = (day: number, ranges: TimeRange[]) => ranges.map(({ open, close }) => ({ day, open, close }));
 
-export const onEveryDay = (ranges: TimeRange[]) => weekdays.flatMap((day) => onDay(day, ranges));
+export const onEveryDay = (ranges: TimeRange[]) => everyWeekday.flatMap((day) => onDay(day, ranges));
 
 export const withDayReplaced = (hours: OpeningPeriod[], replaced: number, ranges: TimeRange[]) =>
-  weekdays.flatMap((day) => (day === replaced ? onDay(day, ranges) : periodsOn(day, hours)));
+  everyWeekday.flatMap((day) => (day === replaced ? onDay(day, ranges) : periodsOn(day, hours)));

@@ -1,12 +1,11 @@
 import { businessFields, contentLanguages, type ContentLanguage } from '@mohur/contract';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveBusiness } from '../../hooks/business';
+import { useBusinessCategories, useSaveBusiness } from '../../hooks/business';
 import { useSchemaForm } from '../../hooks/forms';
 import { useMembership } from '../../hooks/membership';
 import { formatPhone } from '../../lib/format';
 import { ChoiceField, FormScreen, ImageField, MultipleChoiceField, TextField } from '../forms';
-import { useCategories } from './categories';
 
 export function BusinessForm() {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export function BusinessForm() {
     control: form.control,
     name: ['languages', 'defaultLanguage'],
   });
-  const { offered, nameOf } = useCategories();
+  const { offered, nameOf } = useBusinessCategories();
 
   const categories = [...new Set([...offered, ...business.categories])];
   const mainLanguages = contentLanguages.filter(

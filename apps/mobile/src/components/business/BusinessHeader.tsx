@@ -1,14 +1,14 @@
 import type { Business } from '@mohur/contract';
 import { StyleSheet, View } from 'react-native';
+import { useBusinessCategories } from '../../hooks/business';
 import { dotted } from '../../lib/format';
 import { colors, space } from '../../theme';
 import { Caption, Column, Cover, Text, Thumbnail } from '../ui';
-import { useCategories } from './categories';
 
 const logoSize = 78;
 
 export function BusinessHeader({ business }: { business: Business }) {
-  const { nameOf } = useCategories();
+  const { nameOf } = useBusinessCategories();
   return (
     <View>
       <Cover url={business.coverUrl} minHeight={160} isBare />

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteCampaign, useSaveCampaign } from '../../hooks/campaigns';
 import { announceProblem, announceSuccess } from '../../lib/announcements';
 import { goBack } from '../../lib/navigation';
-import { confirm } from '../../stores/confirmation';
-import { Button } from '../ui';
+import { Button, ConfirmButton } from '../ui';
 
 export function PublishButton({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation();
@@ -20,19 +19,22 @@ export function PublishButton({ campaign }: { campaign: Campaign }) {
 export function EndButton({ campaign }: { campaign: Campaign }) {
   const { t } = useTranslation();
   const save = useSaveCampaign(campaign.id);
-
-  async function askAndEnd() {
-    const agreed = await confirm({
-      title: t('campaigns.endTitle'),
-      message: t('campaigns.endMessage'),
-      action: t('campaigns.endNow'),
-      dismissal: t('campaigns.keepRunning'),
-      destructive: true,
-    });
-    if (agreed) save.mutate({ status: 'ended' }, { onSuccess: () => announceSuccess(t('campaigns.ended')) });
-  }
   return (
-    <Button variant="danger" label={t('campaigns.endEarly')} busy={save.isPending} onPress={askAndEnd} />
+    <ConfirmButton
+      variant="danger"
+      label={t('campaigns.endEarly')}
+      busy={save.isPending}
+      question={{
+        title: t('campaigns.endTitle'),
+        message: t('campaigns.endMessage'),
+        action: t('campaigns.endNow'),
+        dismissal: t('campaigns.keepRunning'),
+        destructive: true,
+      }}
+      onAgreed={() =>
+        save.mutate({ status: 'ended' }, { onSuccess: () => announceSuccess(t('campaigns.ended')) })
+      }
+    />
   );
 }
 
@@ -44,17 +46,18 @@ export function DeleteButton({ campaign }: { campaign: Campaign }) {
     announceSuccess(t('campaigns.deleted'));
     goBack();
   }
-
-  async function askAndDelete() {
-    const agreed = await confirm({
-      title: t('campaigns.deleteTitle'),
-      message: t('campaigns.deleteMessage'),
-      action: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) remove.mutate(undefined, { onSuccess });
-  }
   return (
-    <Button variant="danger" label={t('campaigns.delete')} busy={remove.isPending} onPress={askAndDelete} />
+    <ConfirmButton
+      variant="danger"
+      label={t('campaigns.delete')}
+      busy={remove.isPending}
+      question={{
+        title: t('campaigns.deleteTitle'),
+        message: t('campaigns.deleteMessage'),
+        action: t('common.delete'),
+        destructive: true,
+      }}
+      onAgreed={() => remove.mutate(undefined, { onSuccess })}
+    />
   );
 }

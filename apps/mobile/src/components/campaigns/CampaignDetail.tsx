@@ -4,18 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/membership';
 import { useLocalize } from '../../hooks/wording';
 import { describeDates } from '../../lib/campaigns/wording';
+import { SharedNotice } from '../branches/SharedNotice';
 import { SendPushButton } from '../pushes/SendPushButton';
-import {
-  IconButton,
-  Inline,
-  Notice,
-  QueryView,
-  Screen,
-  ScrollBody,
-  Section,
-  Text,
-  type Readable,
-} from '../ui';
+import { IconButton, Inline, QueryView, Screen, ScrollBody, Section, Text, type Readable } from '../ui';
 import { DeleteButton, EndButton, PublishButton } from './CampaignActions';
 import { CampaignFacts } from './CampaignFacts';
 import { CampaignPoster } from './CampaignPoster';
@@ -51,7 +42,7 @@ export function CampaignDetail({ campaign, results, onRefresh }: Props) {
       <ScrollBody onRefresh={onRefresh}>
         <CampaignPoster campaign={campaign} caption={describeDates(campaign)} />
         {body ? <Text>{body}</Text> : null}
-        {!isOwn && <Notice icon="lock-closed-outline" message={t('common.sharedWithOtherBranches')} />}
+        {!isOwn && <SharedNotice />}
         {isOut && (
           <Section title={t('campaigns.results')}>
             <QueryView query={results}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLocalize } from '../../hooks/wording';
 import { describeDates } from '../../lib/campaigns/wording';
 import { dotted } from '../../lib/format';
-import { Caption, Column, Icon, Inline, Panel, Text, Thumbnail, Touchable } from '../ui';
+import { Caption, Chevron, Column, Inline, Panel, Text, Thumbnail, Touchable } from '../ui';
 import { CampaignPoster } from './CampaignPoster';
 import { CampaignStatusTag, EffectTag, typeIcons } from './CampaignTags';
 
@@ -32,7 +32,7 @@ export function CampaignRow({ campaign }: { campaign: Campaign }) {
           <Caption>{dates}</Caption>
           <Caption numberOfLines={1}>{audience}</Caption>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
       <Inline gap="small" wrap>
         <CampaignStatusTag status={campaign.status} />

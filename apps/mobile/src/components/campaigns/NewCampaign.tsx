@@ -2,7 +2,7 @@ import type { GroupRule, ListedGroup } from '@mohur/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGroupWithRule } from '../../hooks/groups';
-import { useActiveBranches, useMembership } from '../../hooks/membership';
+import { useActiveBranchIds, useMembership } from '../../hooks/membership';
 import { valuesFrom, type TemplateName } from '../../lib/campaigns/templates';
 import { QueryScreen } from '../ui';
 import { CampaignForm } from './editor/CampaignForm';
@@ -15,7 +15,7 @@ interface Props {
 
 function FilledForm({ template, branchId, group }: Props & { group?: ListedGroup }) {
   const { languages } = useMembership().business;
-  const activeIds = useActiveBranches().map((branch) => branch.id);
+  const activeIds = useActiveBranchIds();
   const branchIds = branchId && activeIds.includes(branchId) ? [branchId] : activeIds;
   const [values] = useState(() => valuesFrom(template, { languages, branchIds, group }));
   return <CampaignForm values={values} />;

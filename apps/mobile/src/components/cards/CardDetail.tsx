@@ -1,4 +1,4 @@
-import type { Card } from '@mohur/contract';
+import type { Card, StampResult } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useCardHistory } from '../../hooks/cards';
@@ -16,24 +16,17 @@ export function CardDetail({ card, onRefresh }: { card: Card; onRefresh: () => P
   const history = useCardHistory(card.id);
   const { displayName, phone } = card.customer;
 
-  const controls = (
-    <StampControls
-      card={card}
-      onStamped={({ stamp, issuedRewards }) =>
-        showToast({
-          kind: 'success',
-          text: issuedRewards.length > 0 ? t('scan.completed') : t('stamps.added', { count: stamp.count }),
-        })
-      }
-    />
-  );
+  function announceStamp({ stamp, issuedRewards }: StampResult) {
+    const text = issuedRewards.length > 0 ? t('scan.completed') : t('stamps.added', { count: stamp.count });
+    showToast({ kind: 'success', text });
+  }
 
   return (
     <Screen
       title={displayName}
       subtitle={phone ? formatPhone(phone) : undefined}
       action={phone ? <CallButton phone={phone} /> : null}
-      footer={controls}
+      footer={<StampControls card={card} onStamped={announceStamp} />}
     >
       <PagedList
         query={{ ...history, refetch: () => Promise.all([history.refetch(), onRefresh()]) }}

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import {
   Caption,
-  Icon,
+  Chevron,
   Inline,
   Notice,
   Panel,
@@ -41,7 +41,7 @@ function ThemeSection({ analysis, sentiment }: { analysis: FeedbackAnalysis; sen
                 {label}
               </Text>
               <Caption>{t('analyses.commentCount', { count })}</Caption>
-              <Icon name="chevron-forward" size={18} color="outline" />
+              <Chevron />
             </Inline>
             <ProgressTrack share={count / largestCount} color={barColors[sentiment]} />
             <Caption numberOfLines={2}>“{comments[0]}”</Caption>

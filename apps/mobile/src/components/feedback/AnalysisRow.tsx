@@ -1,7 +1,7 @@
 import type { FeedbackAnalysis } from '@mohur/contract';
 import { router } from 'expo-router';
 import { formatDateTime, onPhoneClock } from '../../lib/format';
-import { Caption, Column, Icon, Inline, Panel, Text } from '../ui';
+import { Caption, Chevron, Column, Inline, Panel, Text } from '../ui';
 import { AnalysisScope } from './AnalysisScope';
 
 export function AnalysisRow({ analysis, formTitle }: { analysis: FeedbackAnalysis; formTitle?: string }) {
@@ -12,7 +12,7 @@ export function AnalysisRow({ analysis, formTitle }: { analysis: FeedbackAnalysi
           <Text variant="strong">{formTitle}</Text>
           <Caption>{formatDateTime(onPhoneClock(analysis.createdAt))}</Caption>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
       <Text numberOfLines={2}>{analysis.summary}</Text>
       <AnalysisScope analysis={analysis} />

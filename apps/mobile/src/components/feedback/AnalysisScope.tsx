@@ -1,8 +1,7 @@
-import type { FeedbackAnalysis } from '@mohur/contract';
+import { longestFeedbackPeriod, type FeedbackAnalysis } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { useBranchName } from '../../hooks/feedback';
+import { useBranchName } from '../../hooks/membership';
 import { Inline, Tag } from '../ui';
-import { periodLabel } from './labels';
 
 export function AnalysisScope({
   analysis: { periodDays, branchIds, responseCount },
@@ -10,12 +9,12 @@ export function AnalysisScope({
   analysis: FeedbackAnalysis;
 }) {
   const { t } = useTranslation();
-  const nameOf = useBranchName();
-  const onlyBranch = branchIds.length === 1 ? nameOf(branchIds[0]) : undefined;
+  const isAllTime = periodDays === longestFeedbackPeriod;
+  const onlyBranch = useBranchName(branchIds.length === 1 ? branchIds[0] : undefined);
 
   return (
     <Inline gap="small" wrap>
-      <Tag label={periodLabel(periodDays)} />
+      <Tag label={isAllTime ? t('feedback.allTime') : t('common.dayCount', { count: periodDays })} />
       <Tag label={onlyBranch ?? t('common.branchCount', { count: branchIds.length })} />
       <Tag label={t('feedback.responseCount', { count: responseCount })} />
     </Inline>

@@ -2,9 +2,9 @@ import type { FeedbackForm } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useFormTitle } from '../../hooks/feedback';
-import { missingLanguages } from '../../lib/form-drafts';
+import { missingLanguages } from '../../lib/feedback/form-drafts';
 import { dotted } from '../../lib/format';
-import { Caption, Column, Icon, IconTile, Inline, Panel, Tag, Text } from '../ui';
+import { Caption, Chevron, Column, IconTile, Inline, Panel, Tag, Text } from '../ui';
 
 export function FormRow({ form }: { form: FeedbackForm }) {
   const { t } = useTranslation();
@@ -21,7 +21,7 @@ export function FormRow({ form }: { form: FeedbackForm }) {
           <Text variant="strong">{titleOf(form)}</Text>
           <Caption>{dotted(...form.languages.map((language) => t(`common.languages.${language}`)))}</Caption>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
       <Inline gap="small" wrap>
         <Tag

@@ -1,7 +1,7 @@
 import { highestLowRating } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../lib/format';
+import { formatNumber, formatRating } from '../../lib/format';
 import { Caption, Column, Inline, ProgressTrack, Text } from '../ui';
 import { Stars } from './Stars';
 
@@ -13,7 +13,7 @@ export function RatingSpread({ average, spread }: { average: number; spread: num
   return (
     <Inline gap="margin">
       <Column gap="tight" centered>
-        <Text variant="title">{formatNumber(average, 1)}</Text>
+        <Text variant="title">{formatRating(average)}</Text>
         <Stars rating={average} />
       </Column>
       <Column gap="none" fill>

@@ -1,6 +1,6 @@
 import type { FeedbackAnswer, FeedbackResponse } from '@mohur/contract';
 import { StyleSheet } from 'react-native';
-import { useBranchName } from '../../hooks/feedback';
+import { useBranchName } from '../../hooks/membership';
 import { useLocalize } from '../../hooks/wording';
 import { formatDateTime } from '../../lib/format';
 import { space } from '../../theme';
@@ -32,12 +32,12 @@ function Answer({ answer: { kind, label, value, optionLabel = {} } }: { answer: 
 }
 
 export function ResponseRow({ response }: { response: FeedbackResponse }) {
-  const nameOf = useBranchName();
+  const branchName = useBranchName(response.branchId);
   return (
     <Panel style={styles.row}>
       <Inline>
         <Text variant="label" fill>
-          {nameOf(response.branchId)}
+          {branchName}
         </Text>
         <Caption>{formatDateTime(response.localCreatedAt)}</Caption>
       </Inline>

@@ -1,5 +1,5 @@
 import type { FieldValues } from 'react-hook-form';
-import { Chip, Inline, Toggle, type Choice } from '../ui';
+import { Chip, ChipGroup, Inline, Toggle, type Choice } from '../ui';
 import { Field, useField, type FieldProps } from './Field';
 
 type ChoiceValue = string | number | boolean | null;
@@ -9,14 +9,10 @@ interface Props<Values extends FieldValues, Output> extends FieldProps<Values, O
 }
 
 export function ChoiceField<Values extends FieldValues, Output>(props: Props<Values, Output>) {
-  const { value: chosen, onChange, frame } = useField(props);
+  const { value, onChange, frame } = useField(props);
   return (
     <Field {...frame}>
-      <Inline gap="small" wrap role="radiogroup">
-        {props.choices.map(({ value, ...chip }) => (
-          <Chip key={String(value)} {...chip} selected={value === chosen} onPress={() => onChange(value)} />
-        ))}
-      </Inline>
+      <ChipGroup choices={props.choices} value={value} onChange={onChange} />
     </Field>
   );
 }

@@ -1,9 +1,10 @@
 import { useIsMutating, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useFormState, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAskBeforeLeaving } from '../../hooks/forms';
+import { useAfterSave } from '../../hooks/forms';
 import { imageUploadKey } from '../../hooks/images';
+import { useAskBeforeLeaving } from '../../hooks/navigation';
 import { announceProblem, announceSuccess } from '../../lib/announcements';
 import { refusalOf } from '../../lib/api/failures';
 import { goBack } from '../../lib/navigation';
@@ -29,16 +30,11 @@ export function FormFrame<Values extends FieldValues, Output, Result>(props: Pro
   const isUploadingPhoto = useIsMutating({ mutationKey: imageUploadKey }) > 0;
   const { isSubmitting } = useFormState({ control: form.control });
 
-  const finish = useEffectEvent(() => {
+  useAfterSave(save.isSuccess, () => {
     if (onSaved) return onSaved(save.data as Result);
     announceSuccess(t('common.saved'));
     goBack();
   });
-
-  // Leaves from an effect, after the render that lifted the question about discarding changes.
-  useEffect(() => {
-    if (save.isSuccess) finish();
-  }, [save.isSuccess]);
 
   useEffect(() => {
     for (const [name, message] of Object.entries(refusalOf(save.error)?.fields ?? {})) {

@@ -3,6 +3,8 @@ export * from './DateTimeField';
 export * from './Field';
 export * from './FormScreen';
 export * from './ImageField';
+export * from './LabelledTextBox';
 export * from './LocalizedTextField';
 export * from './NumberFields';
+export * from './PriceFields';
 export * from './TextFields';

@@ -5,12 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
 import { useDeleteGroup, useRulePreview, useSaveGroup } from '../../hooks/groups';
 import { announceSuccess } from '../../lib/announcements';
-import { describeCustomerCount } from '../../lib/campaigns/wording';
+import { describeCustomerCount } from '../../lib/groups/wording';
 import { goBack } from '../../lib/navigation';
-import { confirm } from '../../stores/confirmation';
 import { ChoiceField, FormScreen, TextField } from '../forms';
-import { Button, Caption, Notice } from '../ui';
-import { groupFormSchema, groupKinds, valuesOf, type GroupFormState } from './form-values';
+import { Caption, ConfirmButton, Notice } from '../ui';
+import { groupFormSchema, groupKinds, valuesOf, type GroupFormState } from '../../lib/groups/form-values';
 import { MembersPanel } from './MembersPanel';
 import { PickedCustomers } from './PickedCustomers';
 import { RuleFields } from './RuleFields';
@@ -19,18 +18,19 @@ function DeleteButton({ group, onDeleted }: { group: Group; onDeleted: () => voi
   const { t } = useTranslation();
   const remove = useDeleteGroup(group.id);
 
-  async function askAndDelete() {
-    const agreed = await confirm({
-      title: t('groups.deleteTitle', { name: group.name }),
-      message: t('groups.deleteMessage'),
-      action: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) remove.mutate(undefined, { onSuccess: onDeleted });
-  }
-
   return (
-    <Button variant="danger" label={t('groups.delete')} busy={remove.isPending} onPress={askAndDelete} />
+    <ConfirmButton
+      variant="danger"
+      label={t('groups.delete')}
+      busy={remove.isPending}
+      question={{
+        title: t('groups.deleteTitle', { name: group.name }),
+        message: t('groups.deleteMessage'),
+        action: t('common.delete'),
+        destructive: true,
+      }}
+      onAgreed={() => remove.mutate(undefined, { onSuccess: onDeleted })}
+    />
   );
 }
 

@@ -1,8 +1,8 @@
 import type { ListedGroup } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/membership';
-import { describeRule } from '../../lib/campaigns/wording';
-import { Caption, Column, Icon, IconTile, Inline, Panel, Text } from '../ui';
+import { describeRule } from '../../lib/groups/wording';
+import { Caption, Chevron, Column, IconTile, Inline, Panel, Text } from '../ui';
 
 export function GroupRow({ group, onPress }: { group: ListedGroup; onPress?: () => void }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function GroupRow({ group, onPress }: { group: ListedGroup; onPress?: () 
           )}
           {group.campaignCount > 0 && <Caption>{t('groups.usedBy', { count: group.campaignCount })}</Caption>}
         </Column>
-        {onPress && <Icon name="chevron-forward" size={18} color="outline" />}
+        {onPress && <Chevron />}
       </Inline>
     </Panel>
   );

@@ -1,7 +1,7 @@
 import type { GroupMembers } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { describeCustomerCount } from '../../lib/campaigns/wording';
 import { formatNumber } from '../../lib/format';
+import { describeCustomerCount } from '../../lib/groups/wording';
 import { CustomerLine } from '../customers/CustomerLine';
 import { Caption, Column, Divider, Panel, Text } from '../ui';
 

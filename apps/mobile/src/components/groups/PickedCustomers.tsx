@@ -2,11 +2,11 @@ import { mostPickedCustomers, type Customer } from '@mohur/contract';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { describeCustomerCount } from '../../lib/campaigns/wording';
+import { describeCustomerCount } from '../../lib/groups/wording';
 import { CustomerLine } from '../customers/CustomerLine';
 import { CustomerSheet } from '../customers/CustomerSheet';
 import { Button, IconButton, Panel, Text } from '../ui';
-import type { GroupFormState } from './form-values';
+import type { GroupFormState } from '../../lib/groups/form-values';
 
 const shownAtATime = 25;
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/membership';
 import { ChoiceField, NumberField } from '../forms';
-import type { GroupFormState } from './form-values';
+import type { GroupFormState } from '../../lib/groups/form-values';
 
 export function RuleFields({ form }: { form: GroupFormState }) {
   const { t } = useTranslation();

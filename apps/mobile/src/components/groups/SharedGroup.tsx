@@ -1,6 +1,7 @@
 import type { Group } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { Notice, Screen, ScrollBody } from '../ui';
+import { SharedNotice } from '../branches/SharedNotice';
+import { Screen, ScrollBody } from '../ui';
 import { GroupRow } from './GroupRow';
 import { MembersPanel } from './MembersPanel';
 
@@ -11,7 +12,7 @@ export function SharedGroup({ group }: { group: Group }) {
     <Screen title={t('groups.one')}>
       <ScrollBody>
         <GroupRow group={group} />
-        <Notice icon="lock-closed-outline" message={t('common.sharedWithOtherBranches')} />
+        <SharedNotice />
         <MembersPanel members={group.members} />
       </ScrollBody>
     </Screen>

@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { dotted, formatNumber } from '../../lib/format';
 import { space } from '../../theme';
-import { Caption, Column, Divider, Text } from '../ui';
-import { bodyPadding } from '../ui/scrolling';
+import { bodyPadding, Caption, Column, Divider, Text } from '../ui';
 
 export type Outcome = 'created' | 'updated' | 'skipped';
 

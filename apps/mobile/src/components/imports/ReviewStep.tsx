@@ -19,7 +19,7 @@ interface Props {
 
 export function ReviewStep({ draft, preview, onDone }: Props) {
   const { t } = useTranslation();
-  const { confirm, progress, isPending } = useConfirmImport(draft, onDone);
+  const { start, progress, isPending } = useConfirmImport(draft, onDone);
   const isOffline = useIsOffline();
   const counts = { ...preview, skipped: preview.skipped.length };
   const tabs = outcomes
@@ -38,7 +38,7 @@ export function ReviewStep({ draft, preview, onDone }: Props) {
           label={t(`importing.confirm.${draft.kind}`, { count, number: formatNumber(count) })}
           busy={isPending}
           disabled={isOffline}
-          onPress={confirm}
+          onPress={start}
         />
       </>
     );

@@ -9,7 +9,7 @@ import { announceProblem } from '../../lib/announcements';
 import { confirm } from '../../stores/confirmation';
 import { sizes, space } from '../../theme';
 import { Caption, IconButton, Panel, ReorderList, Text, Touchable } from '../ui';
-import { NoCategories } from './EmptyMenu';
+import { NoCategories } from './NoCategories';
 
 function CategoryRow({ category, handle }: { category: MenuCategory; handle: ReactNode }) {
   const { t } = useTranslation();

@@ -17,15 +17,3 @@ export function EmptyMenu() {
     />
   );
 }
-
-export function NoCategories() {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon="albums-outline"
-      title={t('menuCategories.emptyTitle')}
-      message={t('menuCategories.emptyMessage')}
-      action={{ label: t('menuCategories.addFirst'), onPress: () => router.push('/menu/categories/new') }}
-    />
-  );
-}

@@ -8,9 +8,8 @@ import type { ProductFormState } from '../../hooks/product-form';
 import { useLocalize } from '../../hooks/wording';
 import { withPriceDifference } from '../../lib/format';
 import { sizes, space } from '../../theme';
-import { LocalizedTextField } from '../forms';
+import { LocalizedTextField, PriceDifferenceField } from '../forms';
 import { Column, Divider, Icon, IconButton, Inline, Text, Touchable } from '../ui';
-import { PriceDifferenceField } from './PriceField';
 
 interface Props {
   form: ProductFormState;

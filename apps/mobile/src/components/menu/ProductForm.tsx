@@ -4,9 +4,8 @@ import { useSaveProduct } from '../../hooks/menu';
 import { useProductForm } from '../../hooks/product-form';
 import { useLocalize } from '../../hooks/wording';
 import { BranchesField } from '../branches/BranchesField';
-import { ChoiceField, FormScreen, ImageField, LocalizedTextField, ToggleField } from '../forms';
+import { ChoiceField, FormScreen, ImageField, LocalizedTextField, PriceField, ToggleField } from '../forms';
 import { OptionGroupsField } from './OptionGroupsField';
-import { PriceField } from './PriceField';
 
 interface Props {
   categories: MenuCategory[];

@@ -7,7 +7,8 @@ import { useDeleteProduct } from '../../hooks/menu';
 import { useLocalize } from '../../hooks/wording';
 import { formatMoney, withPriceDifference } from '../../lib/format';
 import { confirm } from '../../stores/confirmation';
-import { Button, Caption, Column, Inline, Notice, Row, RowGroup, Sheet, Text, Thumbnail } from '../ui';
+import { SharedNotice } from '../branches/SharedNotice';
+import { Button, Caption, Column, Inline, Row, RowGroup, Sheet, Text, Thumbnail } from '../ui';
 import { AvailableToggle, SoldOutToggle } from './ProductToggles';
 
 function ProductOptions({ product }: { product: Product }) {
@@ -91,9 +92,7 @@ export function ProductSheet({ product, branch, onClosed }: Props) {
         {canChange && <AvailableToggle product={product} />}
       </RowGroup>
       <ProductOptions product={product} />
-      {canManage && !canChange && (
-        <Notice icon="lock-closed-outline" message={t('common.sharedWithOtherBranches')} />
-      )}
+      {canManage && !canChange && <SharedNotice />}
     </Sheet>
   );
 }

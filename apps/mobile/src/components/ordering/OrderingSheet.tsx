@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useChangeOrdering } from '../../hooks/ordering';
 import { formatTime } from '../../lib/format';
 import { Field } from '../forms';
-import { Button, Chip, Inline, Notice, RowGroup, Sheet, Toggle } from '../ui';
+import { Button, Chip, ChipGroup, Inline, Notice, RowGroup, Sheet, Toggle } from '../ui';
 
 const preparationTimes = [5, 10, 15, 20, 30, 45, 60, 90];
 
@@ -54,16 +54,11 @@ export function OrderingSheet({ branch, ordering, isOpen, onClose }: Props) {
             </Inline>
           </Field>
           <Field label={t('ordering.preparation')} hint={t('ordering.preparationHint')}>
-            <Inline gap="small" wrap role="radiogroup">
-              {preparationTimes.map((minutes) => (
-                <Chip
-                  key={minutes}
-                  label={String(minutes)}
-                  selected={minutes === ordering.preparationMinutes}
-                  onPress={() => change.mutate({ preparationMinutes: minutes })}
-                />
-              ))}
-            </Inline>
+            <ChipGroup
+              choices={preparationTimes.map((value) => ({ value, label: String(value) }))}
+              value={ordering.preparationMinutes}
+              onChange={(preparationMinutes) => change.mutate({ preparationMinutes })}
+            />
           </Field>
         </>
       )}

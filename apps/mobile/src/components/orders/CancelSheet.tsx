@@ -2,8 +2,8 @@ import { orderLimits, type Order } from '@mohur/contract';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMoveOrder } from '../../hooks/orders';
-import { Field } from '../forms';
-import { Button, Chip, Inline, Sheet, TextBox } from '../ui';
+import { LabelledTextBox } from '../forms';
+import { Button, ChipGroup, Sheet } from '../ui';
 
 const usualReasons = ['customer', 'soldOut', 'busy', 'mistake'] as const;
 
@@ -19,6 +19,7 @@ export function CancelSheet({
   const { t } = useTranslation();
   const [reason, setReason] = useState('');
   const move = useMoveOrder(order);
+  const suggestions: string[] = usualReasons.map((usual) => t(`orders.reasons.${usual}`));
 
   return (
     <Sheet
@@ -35,25 +36,19 @@ export function CancelSheet({
         />
       }
     >
-      <Field
+      <LabelledTextBox
         label={t('orders.reason')}
         hint={t(order.customer ? 'orders.reasonIsShown' : 'orders.cancelIsFinal')}
-      >
-        <TextBox
-          label={t('orders.reason')}
-          value={reason}
-          onChangeText={setReason}
-          maxLength={orderLimits.reason}
-        />
-      </Field>
-      <Inline gap="small" wrap role="radiogroup">
-        {usualReasons.map((usual) => {
-          const label = t(`orders.reasons.${usual}`);
-          return (
-            <Chip key={usual} label={label} selected={reason === label} onPress={() => setReason(label)} />
-          );
-        })}
-      </Inline>
+
+        value={reason}
+        onChangeText={setReason}
+        maxLength={orderLimits.reason}
+      />
+      <ChipGroup
+        choices={suggestions.map((label) => ({ value: label, label }))}
+        value={reason}
+        onChange={setReason}
+      />
     </Sheet>
   );
 }

@@ -2,8 +2,7 @@ import { canEditOrder, isOrderOpen, type Order } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTime } from '../../lib/format';
-import { formatTableLabel } from '../../lib/format/tables';
+import { formatTableLabel, formatTime } from '../../lib/format';
 import { CallButton } from '../customers/CallButton';
 import { CustomerLine } from '../customers/CustomerLine';
 import { Button, IconButton, Inline, Notice, Panel, Screen, ScrollBody } from '../ui';
@@ -12,7 +11,8 @@ import { AdvanceButton } from './AdvanceButton';
 import { CancelSheet } from './CancelSheet';
 import { OrderHistory } from './OrderHistory';
 import { OrderLines } from './OrderLines';
-import { OrderTime, SourceTag, StatusTag } from './OrderTags';
+import { SourceTag, OrderStatusTag } from './OrderTags';
+import { OrderTime } from './OrderTime';
 
 function mainActionFor(order: Order) {
   if (isOrderOpen(order.status)) return <AdvanceButton order={order} />;
@@ -36,7 +36,7 @@ export function OrderDetail({ order, onRefresh }: { order: Order; onRefresh: () 
     >
       <ScrollBody onRefresh={onRefresh}>
         <Inline gap="small" wrap>
-          <StatusTag status={status} />
+          <OrderStatusTag status={status} />
           <SourceTag source={order.source} />
           <OrderTime order={order} />
         </Inline>

@@ -18,7 +18,7 @@ export function LineDescription({ line }: { line: PricedLine }) {
   );
 }
 
-export function TotalLine({ amount }: { amount: string }) {
+function TotalLine({ amount }: { amount: string }) {
   const { t } = useTranslation();
   return (
     <Inline accessible aria-label={`${t('orders.total')}: ${amount}`}>

@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLocalize } from '../../hooks/wording';
-import { dotted, formatMoney } from '../../lib/format';
-import { formatTableLabel } from '../../lib/format/tables';
+import { dotted, formatMoney, formatTableLabel } from '../../lib/format';
 import { showToast } from '../../stores/toast';
 import { space } from '../../theme';
 import { Caption, Column, Icon, Inline, Panel, Text, Touchable } from '../ui';
 import { AdvanceButton } from './AdvanceButton';
-import { OrderTime, SourceTag } from './OrderTags';
+import { SourceTag } from './OrderTags';
+import { OrderTime } from './OrderTime';
 
 const linesShown = 4;
 

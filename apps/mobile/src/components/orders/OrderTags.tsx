@@ -1,15 +1,6 @@
-import {
-  answerWithinMinutes,
-  isOrderOpen,
-  type ListedOrder,
-  type OrderSource,
-  type OrderStatus,
-} from '@mohur/contract';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import type { OrderSource, OrderStatus } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
-import { useNow } from '../../hooks/now';
-import { formatDateTime } from '../../lib/format';
-import { Caption, Tag } from '../ui';
+import { Tag } from '../ui';
 
 export const statusIcons = {
   new: 'receipt-outline',
@@ -27,7 +18,7 @@ const statusTones = {
   cancelled: 'danger',
 } as const;
 
-export function StatusTag({ status }: { status: OrderStatus }) {
+export function OrderStatusTag({ status }: { status: OrderStatus }) {
   const { t } = useTranslation();
   return <Tag label={t(`orders.statuses.${status}`)} icon={statusIcons[status]} tone={statusTones[status]} />;
 }
@@ -37,34 +28,4 @@ export function SourceTag({ source }: { source: OrderSource }) {
   const label = t(`orders.sources.${source}`);
   if (source === 'online') return <Tag label={label} icon="phone-portrait-outline" tone="success" />;
   return <Tag label={label} icon="storefront-outline" />;
-}
-
-function isLate({ status, createdAt, expectedReadyAt }: ListedOrder, now: number) {
-  if (status === 'new') return differenceInMinutes(now, createdAt) >= answerWithinMinutes;
-  return status === 'in_progress' && expectedReadyAt !== null && now > Date.parse(expectedReadyAt);
-}
-
-function WaitingTime({ order }: { order: ListedOrder }) {
-  const { t } = useTranslation();
-  const now = useNow();
-  const minutes = differenceInMinutes(now, order.createdAt);
-
-  function describeWait() {
-    if (minutes < 1) return t('orders.justNow');
-    return minutes < 120
-      ? t('orders.minutes', { minutes })
-      : t('orders.hours', { hours: Math.floor(minutes / 60) });
-  }
-
-  if (isLate(order, now)) return <Tag label={describeWait()} icon="alert-circle" tone="danger" />;
-  return <Tag label={describeWait()} icon="time-outline" />;
-}
-
-/** How long an open order has waited, or when a past one was placed. */
-export function OrderTime({ order }: { order: ListedOrder }) {
-  return isOrderOpen(order.status) ? (
-    <WaitingTime order={order} />
-  ) : (
-    <Caption>{formatDateTime(order.localCreatedAt)}</Caption>
-  );
 }

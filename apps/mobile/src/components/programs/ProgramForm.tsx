@@ -8,7 +8,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
-import { useActiveBranches } from '../../hooks/membership';
+import { useActiveBranchIds } from '../../hooks/membership';
 import { useSaveProgram } from '../../hooks/programs';
 import { confirm } from '../../stores/confirmation';
 import { BranchesField } from '../branches/BranchesField';
@@ -27,7 +27,7 @@ const blankProgram = {
 
 export function ProgramForm({ program }: { program?: Program }) {
   const { t } = useTranslation();
-  const branchIds = useActiveBranches().map((branch) => branch.id);
+  const branchIds = useActiveBranchIds();
   const form = useSchemaForm(programFields, program ?? { ...blankProgram, branchIds });
   const save = useSaveProgram(program?.id);
   const [name, rewardText, stampsRequired, status] = useWatch({

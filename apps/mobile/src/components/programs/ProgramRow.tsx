@@ -1,7 +1,7 @@
 import type { Program } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Caption, Column, Icon, IconTile, Inline, Panel, Tag, Text } from '../ui';
+import { Caption, Chevron, Column, IconTile, Inline, Panel, Tag, Text } from '../ui';
 
 const statusTones = { draft: 'neutral', active: 'success', archived: 'neutral' } as const;
 
@@ -15,7 +15,7 @@ export function ProgramRow({ program }: { program: Program }) {
           <Text variant="strong">{program.name}</Text>
           <Caption>{program.rewardText}</Caption>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
       <Inline gap="small" wrap>
         <Tag label={t(`programs.statuses.${program.status}`)} tone={statusTones[program.status]} />

@@ -1,7 +1,8 @@
 import type { Program } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
+import { SharedNotice } from '../branches/SharedNotice';
 import { StampCard } from '../cards/StampCard';
-import { Notice, Row, RowGroup, Screen, ScrollBody } from '../ui';
+import { Row, RowGroup, Screen, ScrollBody } from '../ui';
 
 /** A programme that also runs at branches the manager doesn't have, and so can't change. */
 export function SharedProgram({ program }: { program: Program }) {
@@ -10,7 +11,7 @@ export function SharedProgram({ program }: { program: Program }) {
     <Screen title={program.name}>
       <ScrollBody>
         <StampCard program={program} stamps={0} />
-        <Notice icon="lock-closed-outline" message={t('common.sharedWithOtherBranches')} />
+        <SharedNotice />
         <RowGroup>
           <Row label={t('common.status')} detail={t(`programs.statuses.${program.status}`)} />
           <Row

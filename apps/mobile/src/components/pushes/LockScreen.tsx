@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/membership';
 import { useNow } from '../../hooks/now';
-import { describeCustomerCount } from '../../lib/campaigns/wording';
 import { dotted, formatTime, onPhoneClock } from '../../lib/format';
+import { describeCustomerCount } from '../../lib/groups/wording';
 import { colors, radius, space } from '../../theme';
 import { Caption, Column, Icon, Inline, Text, Thumbnail } from '../ui';
 

@@ -2,7 +2,7 @@ import { editableReservationStatuses, nextReservationStatuses, type Reservation 
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useMembership } from '../../hooks/membership';
+import { useBranchName } from '../../hooks/membership';
 import { useMinuteRefresh } from '../../hooks/reservations';
 import { dotted, formatDate, formatShortWeekday, formatTime } from '../../lib/format';
 import { nightsOf } from '../../lib/reservations/schedule';
@@ -26,7 +26,7 @@ import {
   Text,
 } from '../ui';
 import { AllowedMoves } from './MoveButtons';
-import { StatusTag } from './StatusTag';
+import { ReservationStatusTag } from './ReservationStatusTag';
 
 function Moment({ label, time }: { label: string; time: string }) {
   return (
@@ -62,7 +62,7 @@ function Summary({ reservation }: { reservation: Reservation }) {
         <Moment label={t('reservations.end')} time={reservation.localEnd} />
       </Inline>
       <Inline gap="small" wrap>
-        <StatusTag reservation={reservation} />
+        <ReservationStatusTag reservation={reservation} />
         {nights > 0 && <Tag icon="moon-outline" label={t('reservations.nights', { count: nights })} />}
       </Inline>
     </Panel>
@@ -77,13 +77,13 @@ interface Props {
 export function ReservationDetail({ reservation, onRefresh }: Props) {
   const { t } = useTranslation();
   const { id, branchId, status, resourceType, resourceLabel, partySize, note, source } = reservation;
-  const branch = useMembership().branches.find((each) => each.id === branchId);
+  const branchName = useBranchName(branchId);
   useMinuteRefresh();
 
   return (
     <Screen
       title={t('reservations.one')}
-      subtitle={branch?.name}
+      subtitle={branchName}
       action={
         editableReservationStatuses.includes(status) && (
           <IconButton

@@ -1,7 +1,7 @@
 import { createReservationInput, type CreateReservationInput, type Reservation } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/forms';
-import { useMembership } from '../../hooks/membership';
+import { useBranchName } from '../../hooks/membership';
 import { useSaveReservation } from '../../hooks/reservations';
 import { announceSuccess } from '../../lib/announcements';
 import { dotted, formatDateTime } from '../../lib/format';
@@ -15,7 +15,7 @@ const firstStatuses = ['confirmed', 'requested'] as const;
 
 export function ReservationForm({ id, values }: { id?: string; values: CreateReservationInput }) {
   const { t } = useTranslation();
-  const branch = useMembership().branches.find((each) => each.id === values.branchId);
+  const branchName = useBranchName(values.branchId);
   const form = useSchemaForm(createReservationInput, values);
   const save = useSaveReservation(id);
 
@@ -27,7 +27,7 @@ export function ReservationForm({ id, values }: { id?: string; values: CreateRes
   return (
     <FormScreen
       title={t(id ? 'reservations.edit' : 'reservations.add')}
-      subtitle={branch?.name}
+      subtitle={branchName}
       form={form}
       save={save}
       onSaved={leave}

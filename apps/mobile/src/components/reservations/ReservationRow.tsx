@@ -13,7 +13,7 @@ import { describeParty, guestOf } from '../../lib/reservations/wording';
 import { space } from '../../theme';
 import { Caption, Column, Icon, Inline, Panel, Tag, Text, Touchable } from '../ui';
 import { QuickMoves } from './MoveButtons';
-import { StatusTag } from './StatusTag';
+import { ReservationStatusTag } from './ReservationStatusTag';
 
 interface Props {
   reservation: Reservation;
@@ -62,7 +62,7 @@ export function ReservationRow({ reservation, date, moves = [] }: Props) {
             ) : null}
           </Column>
           <Inline gap="tight" wrap>
-            <StatusTag reservation={reservation} />
+            <ReservationStatusTag reservation={reservation} />
             {status === 'requested' && earlierNoShows > 0 && (
               <Tag tone="danger" label={t('reservations.noShows', { count: earlierNoShows })} />
             )}

@@ -7,7 +7,7 @@ import type { Block, Slot, Stretch, Track } from '../../lib/reservations/timelin
 import { describeParty, describePeriod, describeStatus, guestOf } from '../../lib/reservations/wording';
 import { colors, sizes, space, tones } from '../../theme';
 import { Icon, Inline, Text, Touchable } from '../ui';
-import { statusLooks } from './StatusTag';
+import { statusLooks } from './ReservationStatusTag';
 
 const laneHeight = sizes.control;
 /** Lanes have a fixed height, so that labels and tracks line up. */

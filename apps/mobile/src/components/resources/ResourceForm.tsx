@@ -6,30 +6,25 @@ import { useSchemaForm } from '../../hooks/forms';
 import { useDeleteResource, useSaveResource } from '../../hooks/resources';
 import { announceSuccess } from '../../lib/announcements';
 import { goBack } from '../../lib/navigation';
-import { confirm } from '../../stores/confirmation';
 import { FormScreen, NumberField, TextField } from '../forms';
-import { Button } from '../ui';
+import { ConfirmButton } from '../ui';
 import { TypeChips } from './TypeChips';
 
 function DeleteButton({ id, label, onDeleted }: { id: string; label: string; onDeleted: () => void }) {
   const { t } = useTranslation();
   const remove = useDeleteResource(id);
-
-  async function askAndDelete() {
-    const agreed = await confirm({
-      title: t('resources.deleteTitle', { label }),
-      message: t('resources.deleteMessage'),
-      action: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) remove.mutate(undefined, { onSuccess: onDeleted });
-  }
   return (
-    <Button
+    <ConfirmButton
       variant="danger"
       label={t('resources.delete', { label })}
       busy={remove.isPending}
-      onPress={askAndDelete}
+      question={{
+        title: t('resources.deleteTitle', { label }),
+        message: t('resources.deleteMessage'),
+        action: t('common.delete'),
+        destructive: true,
+      }}
+      onAgreed={() => remove.mutate(undefined, { onSuccess: onDeleted })}
     />
   );
 }

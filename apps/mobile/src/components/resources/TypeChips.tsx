@@ -1,7 +1,7 @@
 import { resourceTypes, type ResourceType } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../forms';
-import { Chip, Inline } from '../ui';
+import { ChipGroup } from '../ui';
 
 export function TypeChips({
   value,
@@ -13,16 +13,11 @@ export function TypeChips({
   const { t } = useTranslation();
   return (
     <Field label={t('resources.type')}>
-      <Inline gap="small" wrap role="radiogroup">
-        {resourceTypes.map((type) => (
-          <Chip
-            key={type}
-            label={t(`resources.types.${type}`)}
-            selected={type === value}
-            onPress={() => type !== value && onChange(type)}
-          />
-        ))}
-      </Inline>
+      <ChipGroup
+        choices={resourceTypes.map((type) => ({ value: type, label: t(`resources.types.${type}`) }))}
+        value={value}
+        onChange={(type) => type !== value && onChange(type)}
+      />
     </Field>
   );
 }

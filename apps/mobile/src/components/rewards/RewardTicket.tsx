@@ -1,8 +1,8 @@
 import type { Reward } from '@mohur/contract';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { i18n } from '../../i18n';
 import { formatDate, onPhoneClock } from '../../lib/format';
 import { colors, radius, space, tones } from '../../theme';
 import { Caption, Column, Icon, Inline, Tag, Text } from '../ui';
@@ -13,11 +13,11 @@ const looks = {
   expired: { icon: 'hourglass-outline', tone: 'neutral' },
 } as const;
 
-function describeDates(t: TFunction, { status, usedAt, expiresAt }: Reward) {
+function describeDates({ status, usedAt, expiresAt }: Reward) {
   if (usedAt) return formatDate(onPhoneClock(usedAt));
-  if (!expiresAt) return t('rewards.neverExpires');
+  if (!expiresAt) return i18n.t('rewards.neverExpires');
   const date = formatDate(onPhoneClock(expiresAt));
-  return status === 'expired' ? date : t('rewards.until', { date });
+  return status === 'expired' ? date : i18n.t('rewards.until', { date });
 }
 
 interface Props {
@@ -43,7 +43,7 @@ export function RewardTicket({ reward, holder, children }: Props) {
           </Column>
           <Inline gap="small" wrap>
             <Tag label={t(`rewards.statuses.${reward.status}`)} tone={tone} />
-            <Caption>{describeDates(t, reward)}</Caption>
+            <Caption>{describeDates(reward)}</Caption>
           </Inline>
           {children}
         </Column>

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fonts } from '../../theme';
-import { Field } from '../forms';
-import { Button, Panel, TextBox } from '../ui';
+import { LabelledTextBox } from '../forms';
+import { Button, Panel } from '../ui';
 
 interface Props {
   disabled: boolean;
@@ -18,19 +18,18 @@ export function CodeEntry({ disabled, busy, onSubmit }: Props) {
 
   return (
     <Panel>
-      <Field label={t('scan.code')} hint={t('scan.codeHint')}>
-        <TextBox
-          label={t('scan.code')}
-          value={code}
-          onChangeText={setCode}
-          onSubmitEditing={() => canSubmit && onSubmit(code)}
-          autoCapitalize="characters"
-          autoComplete="off"
-          autoCorrect={false}
-          returnKeyType="search"
-          style={styles.code}
-        />
-      </Field>
+      <LabelledTextBox
+        label={t('scan.code')}
+        hint={t('scan.codeHint')}
+        value={code}
+        onChangeText={setCode}
+        onSubmitEditing={() => canSubmit && onSubmit(code)}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.code}
+      />
       <Button label={t('scan.findCard')} disabled={!canSubmit} busy={busy} onPress={() => onSubmit(code)} />
     </Panel>
   );

@@ -12,6 +12,27 @@ import { CodeEntry } from './CodeEntry';
 import { LastStamp } from './LastStamp';
 import { Viewfinder } from './Viewfinder';
 
+function WithoutCodeButtons() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Button
+        compact
+        fill
+        variant="secondary"
+        icon="search"
+        label={t('common.search')}
+        onPress={() => router.push('/cards?focus=search')}
+      />
+      <IconButton
+        icon="person-add-outline"
+        label={t('cards.join')}
+        onPress={() => router.push('/cards/new')}
+      />
+    </>
+  );
+}
+
 export function Scanner({ counter }: { counter: ReturnType<typeof useCounter> }) {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
@@ -56,19 +77,7 @@ export function Scanner({ counter }: { counter: ReturnType<typeof useCounter> })
               onPress={() => setPrefersTyping(!isTyping)}
             />
           )}
-          <Button
-            compact
-            fill
-            variant="secondary"
-            icon="search"
-            label={t('common.search')}
-            onPress={() => router.push('/cards?focus=search')}
-          />
-          <IconButton
-            icon="person-add-outline"
-            label={t('cards.join')}
-            onPress={() => router.push('/cards/new')}
-          />
+          <WithoutCodeButtons />
         </Inline>
       </ScrollBody>
     </Screen>

@@ -4,11 +4,11 @@ import { useSchemaForm } from '../../hooks/forms';
 import { useCurrentBranch } from '../../hooks/membership';
 import { useInviteMember } from '../../hooks/team';
 import { announceSuccess } from '../../lib/announcements';
+import { nameOfMember } from '../../lib/format';
 import { goBack } from '../../lib/navigation';
 import { FormScreen, TextField } from '../forms';
 import { Notice } from '../ui';
 import { AccessFields } from './AccessFields';
-import { nameOfMember } from './MemberRow';
 
 /** Invites someone new, or `revoked` again. */
 export function InviteForm({ revoked }: { revoked?: TeamMember }) {

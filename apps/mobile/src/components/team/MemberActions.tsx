@@ -2,9 +2,8 @@ import type { TeamMember } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useResendInvitation, useRevokeMember } from '../../hooks/team';
 import { announceSuccess } from '../../lib/announcements';
-import { confirm } from '../../stores/confirmation';
-import { Button, Notice } from '../ui';
-import { nameOfMember } from './MemberRow';
+import { nameOfMember } from '../../lib/format';
+import { Button, ConfirmButton, Notice } from '../ui';
 
 export function PendingInvitation({ member }: { member: TeamMember }) {
   const { t } = useTranslation();
@@ -32,15 +31,18 @@ export function RevokeButton({ member }: { member: TeamMember }) {
   const { t } = useTranslation();
   const revoke = useRevokeMember(member.id);
 
-  async function askAndRevoke() {
-    const agreed = await confirm({
-      title: t('team.revokeTitle', { name: nameOfMember(member) }),
-      message: t(member.status === 'invited' ? 'team.revokeInvitedMessage' : 'team.revokeMessage'),
-      action: t('team.revokeAction'),
-      destructive: true,
-    });
-    if (agreed) revoke.mutate(undefined, { onSuccess: () => announceSuccess(t('team.revoked')) });
-  }
-
-  return <Button variant="danger" label={t('team.revoke')} busy={revoke.isPending} onPress={askAndRevoke} />;
+  return (
+    <ConfirmButton
+      variant="danger"
+      label={t('team.revoke')}
+      busy={revoke.isPending}
+      question={{
+        title: t('team.revokeTitle', { name: nameOfMember(member) }),
+        message: t(member.status === 'invited' ? 'team.revokeInvitedMessage' : 'team.revokeMessage'),
+        action: t('team.revokeAction'),
+        destructive: true,
+      }}
+      onAgreed={() => revoke.mutate(undefined, { onSuccess: () => announceSuccess(t('team.revoked')) })}
+    />
+  );
 }

@@ -4,12 +4,12 @@ import { useSchemaForm } from '../../hooks/forms';
 import { refreshMembership, useMembership } from '../../hooks/membership';
 import { useChangeMember } from '../../hooks/team';
 import { announceSuccess } from '../../lib/announcements';
+import { nameOfMember } from '../../lib/format';
 import { goBack, openTab } from '../../lib/navigation';
 import { confirm } from '../../stores/confirmation';
 import { FormScreen } from '../forms';
 import { AccessFields } from './AccessFields';
 import { PendingInvitation, RevokeButton } from './MemberActions';
-import { nameOfMember } from './MemberRow';
 
 export function MemberForm({ member }: { member: TeamMember }) {
   const { t } = useTranslation();

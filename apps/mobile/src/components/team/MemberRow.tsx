@@ -2,12 +2,10 @@ import type { TeamMember } from '@mohur/contract';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useMembership } from '../../hooks/membership';
-import { Avatar, Caption, Column, Icon, Inline, Panel, Tag, Text } from '../ui';
+import { nameOfMember } from '../../lib/format';
+import { Avatar, Caption, Chevron, Column, Inline, Panel, Tag, Text } from '../ui';
 
 const statusTones = { invited: 'strong', expired: 'danger', revoked: 'danger' } as const;
-
-/** Someone who hasn't accepted their invitation has no name yet. */
-export const nameOfMember = (member: TeamMember) => member.displayName || member.email;
 
 export function MemberRow({ member }: { member: TeamMember }) {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ export function MemberRow({ member }: { member: TeamMember }) {
             {status !== 'active' && <Tag label={t(`team.statuses.${status}`)} tone={statusTones[status]} />}
           </Inline>
         </Column>
-        <Icon name="chevron-forward" size={18} color="outline" />
+        <Chevron />
       </Inline>
     </Panel>
   );

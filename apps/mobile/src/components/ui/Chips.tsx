@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { haptics } from '../../lib/announcements';
 import { colors, radius, sizes, space } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { Inline } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -65,16 +66,27 @@ export function Chip({
   );
 }
 
-interface ChipTabsProps<Value> {
+interface ChoicesProps<Value> {
   choices: Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
 }
 
+/** One of a few choices, as chips that wrap. */
+export function ChipGroup<Value>({ choices, value: chosen, onChange }: ChoicesProps<Value>) {
+  return (
+    <Inline gap="small" wrap role="radiogroup">
+      {choices.map(({ value, ...chip }) => (
+        <Chip key={String(value)} {...chip} selected={value === chosen} onPress={() => onChange(value)} />
+      ))}
+    </Inline>
+  );
+}
+
 const previousChipPeek = 90;
 
 /** One line of chips that scrolls from edge to edge of the page. Choosing one brings the next into view. */
-export function ChipTabs<Value>({ choices, value, onChange }: ChipTabsProps<Value>) {
+export function ChipTabs<Value>({ choices, value, onChange }: ChoicesProps<Value>) {
   const strip = useRef<ScrollView>(null);
   const offsets = useRef(new Map<Value, number>());
 

@@ -16,6 +16,9 @@ export function Icon({
   return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
 }
 
+/** Ends a row that leads somewhere. */
+export const Chevron = () => <Icon name="chevron-forward" size={18} color="outline" />;
+
 export function IconTile({
   name,
   tone = 'neutral',

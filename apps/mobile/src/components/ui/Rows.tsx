@@ -1,7 +1,7 @@
 import { Children, Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes, space, type Tone } from '../../theme';
-import { Icon, IconTile, type IconName } from './Icon';
+import { Chevron, Icon, IconTile, type IconName } from './Icon';
 import { Column, Divider } from './Layout';
 import { Panel } from './Panel';
 import { Caption, Text } from './Text';
@@ -64,7 +64,7 @@ export function Row({ onPress, ...content }: RowProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <RowContent {...content} />
-      <Icon name="chevron-forward" size={18} color="outline" />
+      <Chevron />
     </Touchable>
   );
 }

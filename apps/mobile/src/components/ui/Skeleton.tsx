@@ -4,7 +4,9 @@ import { colors, radius, sizes } from '../../theme';
 import { Column, Inline } from './Layout';
 import { Panel } from './Panel';
 
-export function Skeleton({ rows = 4 }: { rows?: number }) {
+const rows = 4;
+
+export function Skeleton() {
   const { t } = useTranslation();
   return (
     <Column accessible role="progressbar" aria-label={t('common.loading')}>

@@ -25,7 +25,6 @@ export const api = {
     (await http.get<Answer>(path, { params, signal })).data,
   post: async <Answer>(path: string, body: object = {}, key?: string) =>
     (await http.post<Answer>(path, body, { headers: { 'Idempotency-Key': key } })).data,
-  put: async <Answer>(path: string, body: object) => (await http.put<Answer>(path, body)).data,
   patch: async <Answer>(path: string, body: object) => (await http.patch<Answer>(path, body)).data,
   async upload<Answer>(path: string, form: FormData, onProgress: (share: number) => void, key?: string) {
     const response = await http.post<Answer>(path, form, {

@@ -1,19 +1,6 @@
-import { everyWeekday, type BranchSummary, type Campaign, type GroupRule } from '@mohur/contract';
+import { everyWeekday, type Campaign } from '@mohur/contract';
 import { i18n } from '../../i18n';
-import { dotted, formatDate, formatNumber, formatWeekday, onPhoneClock } from '../format';
-
-export const describeCustomerCount = (count: number) =>
-  i18n.t('groups.customerCount', { count, number: formatNumber(count) });
-
-export function describeRule({ branchId, minStamps, inactiveDays }: GroupRule, branches: BranchSummary[]) {
-  const branch = branches.find(({ id }) => id === branchId)?.name ?? i18n.t('cards.anotherBranch');
-  const conditions = dotted(
-    inactiveDays ? i18n.t('groups.awayFor', { count: inactiveDays }) : null,
-    minStamps ? i18n.t('groups.withStamps', { count: minStamps }) : null,
-    branchId && i18n.t('groups.visited', { branch }),
-  );
-  return conditions || i18n.t('campaigns.audiences.all');
-}
+import { dotted, formatDate, formatWeekday, onPhoneClock } from '../format';
 
 export type Effect = Pick<Campaign, 'type' | 'multiplier' | 'percentOff'>;
 

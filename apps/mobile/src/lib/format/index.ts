@@ -3,3 +3,4 @@ export * from './lists';
 export * from './money';
 export * from './numbers';
 export * from './people';
+export * from './tables';

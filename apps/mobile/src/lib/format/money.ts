@@ -6,7 +6,7 @@ const symbols: Record<string, string> = { AZN: '₼', EUR: '€', GBP: '£', TRY
 
 export const currencySymbol = (currency: string) => symbols[currency] ?? currency;
 
-export function formatAmount(minorUnits: number, currency: string): string {
+function formatAmount(minorUnits: number, currency: string): string {
   const decimals = currencyDecimals(currency);
   return formatNumber(minorUnits / 10 ** decimals, decimals);
 }

@@ -1,3 +1,4 @@
+import type { TeamMember } from '@mohur/contract';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 export const formatPhone = (phone: string) =>
@@ -10,3 +11,6 @@ export function initialsOf(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Someone who hasn't accepted their invitation has no name yet. */
+export const nameOfMember = (member: TeamMember) => member.displayName || member.email;

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { NoBranch } from '../../../../src/components/branches/NoBranch';
-import { NoCategories } from '../../../../src/components/menu/EmptyMenu';
+import { NoCategories } from '../../../../src/components/menu/NoCategories';
 import { ProductForm } from '../../../../src/components/menu/ProductForm';
 import { withPermission } from '../../../../src/components/navigation/withPermission';
 import { QueryScreen, Screen, ScrollBody } from '../../../../src/components/ui';

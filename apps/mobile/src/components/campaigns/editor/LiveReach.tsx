@@ -2,8 +2,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useReach } from '../../../hooks/campaigns';
 import type { CampaignFormState } from '../../../lib/campaigns/form-values';
-import { describeCustomerCount } from '../../../lib/campaigns/wording';
 import { dotted, formatNumber } from '../../../lib/format';
+import { describeCustomerCount } from '../../../lib/groups/wording';
 import { Caption } from '../../ui';
 
 export function LiveReach({ form }: { form: CampaignFormState }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../../theme';
 import { Icon, Inline, Text, Touchable } from '../../ui';
-import { kindIcons } from '../labels';
+import { kindIcons } from './icons';
 
 export function AddQuestionButtons({
   disabled,

@@ -1,10 +1,10 @@
 import type { FeedbackForm } from '@mohur/contract';
 import { useTranslation } from 'react-i18next';
 import { useDeleteFeedbackForm, useDraftedForm, useSaveFeedbackForm } from '../../../hooks/form-builder';
+import { discardQuestion } from '../../../lib/discard-question';
 import { goBack } from '../../../lib/navigation';
-import { confirm } from '../../../stores/confirmation';
 import { FormFrame, TextField, ToggleField } from '../../forms';
-import { Button, Column, Notice, RowGroup, Section } from '../../ui';
+import { Column, ConfirmButton, Notice, RowGroup, Section } from '../../ui';
 import { FormPreview } from './FormPreview';
 import { LanguagesField } from './LanguagesField';
 import { QuestionList } from './QuestionList';
@@ -12,20 +12,15 @@ import { QuestionList } from './QuestionList';
 function RestoredDraftNotice({ onDiscard }: { onDiscard: () => void }) {
   const { t } = useTranslation();
 
-  async function askToDiscard() {
-    const agreed = await confirm({
-      title: t('common.discardTitle'),
-      message: t('common.discardMessage'),
-      action: t('common.discard'),
-      dismissal: t('common.keepEditing'),
-      destructive: true,
-    });
-    if (agreed) onDiscard();
-  }
-
   return (
     <Notice icon="create-outline" message={t('feedbackForms.draftRestored')}>
-      <Button compact variant="secondary" label={t('feedbackForms.discardDraft')} onPress={askToDiscard} />
+      <ConfirmButton
+        compact
+        variant="secondary"
+        label={t('feedbackForms.discardDraft')}
+        question={discardQuestion()}
+        onAgreed={onDiscard}
+      />
     </Notice>
   );
 }
@@ -34,22 +29,18 @@ function DeleteFormButton({ formId }: { formId: string }) {
   const { t } = useTranslation();
   const deletion = useDeleteFeedbackForm(formId);
 
-  async function askToDelete() {
-    const agreed = await confirm({
-      title: t('feedbackForms.deleteTitle'),
-      message: t('feedbackForms.deleteMessage'),
-      action: t('common.delete'),
-      destructive: true,
-    });
-    if (agreed) deletion.mutate(undefined, { onSuccess: goBack });
-  }
-
   return (
-    <Button
+    <ConfirmButton
       variant="danger"
       label={t('feedbackForms.delete')}
       busy={deletion.isPending}
-      onPress={askToDelete}
+      question={{
+        title: t('feedbackForms.deleteTitle'),
+        message: t('feedbackForms.deleteMessage'),
+        action: t('common.delete'),
+        destructive: true,
+      }}
+      onAgreed={() => deletion.mutate(undefined, { onSuccess: goBack })}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useFieldArray, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { BuilderForm } from '../../../hooks/form-builder';
-import { blankOption } from '../../../lib/form-drafts';
+import { blankOption } from '../../../lib/feedback/form-drafts';
 import { FieldNote, LocalizedTextField } from '../../forms';
 import { Button, IconButton } from '../../ui';
 

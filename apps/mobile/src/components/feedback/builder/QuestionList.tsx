@@ -4,7 +4,7 @@ import { useFieldArray, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { BuilderForm } from '../../../hooks/form-builder';
 import { useLocalize } from '../../../hooks/wording';
-import { blankQuestion } from '../../../lib/form-drafts';
+import { blankQuestion } from '../../../lib/feedback/form-drafts';
 import { confirm } from '../../../stores/confirmation';
 import { Field, firstProblem } from '../../forms';
 import { Button, Column, ReorderList, Sheet } from '../../ui';

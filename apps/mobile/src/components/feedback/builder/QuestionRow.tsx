@@ -2,11 +2,11 @@ import type { ContentLanguage, Question } from '@mohur/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { missingLanguages } from '../../../lib/form-drafts';
+import { missingLanguages } from '../../../lib/feedback/form-drafts';
 import { colors, sizes, space } from '../../../theme';
 import { FieldNote } from '../../forms';
 import { Caption, Icon, IconButton, Inline, Panel, Text, Touchable } from '../../ui';
-import { kindIcons } from '../labels';
+import { kindIcons } from './icons';
 
 interface Props {
   question: Question;

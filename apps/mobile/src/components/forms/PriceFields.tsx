@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 import { useMembership } from '../../hooks/membership';
 import { currencySymbol, formatEditableAmount } from '../../lib/format';
 import { colors, radius, sizes, space } from '../../theme';
-import { TextField, useField, type TextFieldProps } from '../forms';
 import { Text, Touchable } from '../ui';
+import { useField } from './Field';
+import { TextField, type TextFieldProps } from './TextFields';
 
 /** Holds a price as it is typed, for the form's schema to read with `parsePrice`. */
 export function PriceField<Values extends FieldValues, Output>(props: TextFieldProps<Values, Output>) {

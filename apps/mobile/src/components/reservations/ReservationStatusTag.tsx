@@ -13,6 +13,6 @@ export const statusLooks: Record<ReservationStatus, { tone: Tone; icon: IconName
   cancelled: { tone: 'danger', icon: 'close' },
 };
 
-export function StatusTag({ reservation }: { reservation: Reservation }) {
+export function ReservationStatusTag({ reservation }: { reservation: Reservation }) {
   return <Tag label={describeStatus(reservation)} {...statusLooks[reservation.status]} />;
 }

@@ -1,0 +1,5 @@
+export const kindIcons = {
+  rating: 'star-outline',
+  comment: 'chatbubble-outline',
+  vote: 'radio-button-on-outline',
+} as const;
