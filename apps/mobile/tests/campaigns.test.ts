@@ -13,6 +13,7 @@ import {
   openApp,
   pickOnClock,
   readCampaign,
+  saveForm,
   screen,
   startNetwork,
   tap,
@@ -126,8 +127,7 @@ describe('the editor', () => {
     await openApp(cafe.manager, `/campaigns/${campaign.id}/edit`);
 
     await type('Title (English)', 'Summer treat');
-    await tap('Save');
-    await screen.findByText('Saved');
+    await saveForm();
 
     expect(await readCampaign(cafe, campaign)).toEqual({ ...campaign, title: { en: 'Summer treat' } });
   });

@@ -6,8 +6,10 @@ import {
   createCafe,
   createForm,
   fireEvent,
+  moveUp,
   openApp,
   ratingQuestion,
+  saveForm,
   screen,
   startNetwork,
   tap,
@@ -19,11 +21,6 @@ import {
 import { cleanupAsync } from '@testing-library/react-native';
 
 const savedForms = async (cafe) => (await bodyOf(cafe.owner.get('/forms'))).items;
-
-async function save() {
-  await tap('Save');
-  await screen.findByText('Saved');
-}
 
 async function closeSheet() {
   await tap('Done');
@@ -57,7 +54,7 @@ describe('the builder', () => {
     await type('Option 1 (Azerbaijani)', 'Çay');
     await type('Option 2 (English)', 'Coffee');
     await closeSheet();
-    await save();
+    await saveForm();
 
     expect(await savedForms(cafe)).toMatchObject([
       {
@@ -77,7 +74,7 @@ describe('the builder', () => {
     await tap('Remove “Option 1”');
     await type('Option 1 (English)', 'Black tea');
     await closeSheet();
-    await save();
+    await saveForm();
 
     const [form] = await savedForms(cafe);
     expect(form.questions[0].options).toEqual([{ ...teaOption, en: 'Black tea' }, coffeeOption]);
@@ -89,10 +86,8 @@ describe('the builder', () => {
     await type('Question (English)', 'Your drink');
     await closeSheet();
 
-    fireEvent(screen.getByLabelText('Reorder Your drink'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveUp' },
-    });
-    await save();
+    await moveUp('Your drink');
+    await saveForm();
 
     const [form] = await savedForms(cafe);
     expect(form.questions).toEqual([
@@ -163,7 +158,7 @@ describe('the builder', () => {
     await tap('Add a rating');
     await type('Question (English)', 'How was the tea?');
     await closeSheet();
-    await save();
+    await saveForm();
 
     await tap('New form');
     await tap('Save');
@@ -205,13 +200,20 @@ describe('the inbox', () => {
     expect(await screen.findByText('80%')).toBeOnTheScreen();
   });
 
-  it('shows an analysis, and says that no model made it', async () => {
+  it('shows what to fix first after an analysis', async () => {
     await openInbox();
 
     await tap('Analyse with AI');
 
     expect(await screen.findByText(/Fix first: waiting time \(1 comment\)/)).toBeOnTheScreen();
-    expect(screen.getByText(/built-in analyser.*not an AI model/)).toBeOnTheScreen();
+  });
+
+  it('says that no model made an analysis', async () => {
+    await openInbox();
+
+    await tap('Analyse with AI');
+
+    expect(await screen.findByText(/built-in analyser.*not an AI model/)).toBeOnTheScreen();
   });
 
   it("doesn't ask which form to analyse when only one has responses", async () => {

@@ -6,9 +6,10 @@ import {
   createProduct,
   createSharedProduct,
   extraOptions,
-  fireEvent,
+  moveUp,
   openApp,
   readProduct,
+  saveForm,
   screen,
   sizeOptions,
   tap,
@@ -17,19 +18,24 @@ import {
   waitUntilGone,
 } from './support';
 
-it('lets staff search and read, and offers them no change', async () => {
+it('finds a product by its name in another language', async () => {
   const cafe = await createCafeWithMenu();
-  await createProduct(cafe, {
-    name: { en: 'Almond pastry', az: 'Şəkərbura' },
-    description: { en: 'Made by hand' },
-  });
+  await createProduct(cafe, { name: { en: 'Almond pastry', az: 'Şəkərbura' } });
   await openApp(cafe.staff, '/menu');
 
   await type('Search the menu', 'sheker');
-  await waitUntilGone('Latte');
-  await tap(/Almond pastry/);
 
-  expect(await screen.findByText('Made by hand')).toBeOnTheScreen();
+  await waitUntilGone('Latte');
+  expect(await screen.findByText('Almond pastry')).toBeOnTheScreen();
+});
+
+it('shows staff a product without a way to change the menu', async () => {
+  const cafe = await createCafeWithMenu({ description: { en: 'Made by hand' } });
+  await openApp(cafe.staff, '/menu');
+
+  await tap(/Latte/);
+
+  await screen.findByText('Made by hand');
   expect(screen.queryByRole('switch')).toBeNull();
   expect(screen.queryByRole('button', { name: /Edit|Delete|New product|Categories/ })).toBeNull();
 });
@@ -70,9 +76,8 @@ it('removes one choice and leaves the rest of a product in yen as it was', async
   await openApp(cafe.owner, `/menu/products/${product.id}`);
 
   await tap('Remove Small');
-  await tap('Save');
+  await saveForm();
 
-  await screen.findByText('Saved');
   product.optionGroups[0].choices.shift();
   expect(await readProduct(cafe, product)).toEqual(product);
 });
@@ -94,8 +99,7 @@ it('reorders categories with a screen reader', async () => {
   const tea = await createCategory(cafe, 'Tea');
   await openApp(cafe.manager, '/menu/categories');
 
-  const handle = await screen.findByLabelText('Reorder Tea');
-  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+  await moveUp('Tea');
 
   await waitFor(async () => expect((await cafe.owner.get('/menu')).body.categories[0].id).toBe(tea.id));
 });

@@ -130,22 +130,32 @@ describe('serving orders', () => {
     expect(buzz).toHaveBeenCalledTimes(1);
   });
 
-  it('asks nothing in the background, and leads to what arrived on coming back', async () => {
+  async function receiveOrderInBackground(deviceOverrides = {}) {
     const cafe = await createCafeWithMenu();
     await createOrder(cafe);
-    const { apiUrl, requests } = await startNetwork();
-    await openApp(cafe.staff, '/orders?status=done', { apiUrl });
+    await openApp(cafe.staff, '/orders?status=done', deviceOverrides);
     await screen.findByRole('tab', { name: 'Orders, 1 waiting' });
-
     act(() => focusManager.setFocused(false));
     await createOnlineOrder(cafe);
+  }
+
+  it('asks nothing in the background', async () => {
+    const { apiUrl, requests } = await startNetwork();
+    await receiveOrderInBackground({ apiUrl });
     requests.length = 0;
+
     const longerThanOnePoll = 3500;
     await sleep(longerThanOnePoll);
+
     expect(requests).not.toContain('GET /waiting');
+  });
+
+  it('leads to what arrived in the background', async () => {
+    await receiveOrderInBackground();
 
     act(() => focusManager.setFocused(true));
     await tap('View');
+
     expect(await screen.findByText('#2')).toBeOnTheScreen();
   });
 

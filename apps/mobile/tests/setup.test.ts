@@ -11,17 +11,13 @@ import {
   pickOnClock,
   platform,
   runSql,
+  saveForm,
   screen,
   startNetwork,
   tap,
   type,
   waitUntilGone,
 } from './support';
-
-async function save() {
-  await tap('Save');
-  await screen.findByText('Saved');
-}
 
 describe('Getting started', () => {
   const createNewOwner = async () =>
@@ -67,7 +63,7 @@ describe('choosing a logo', () => {
     const { owner } = await chooseLogo(logo);
     await screen.findByLabelText('Remove photo');
 
-    await save();
+    await saveForm();
 
     expect((await owner.get('/business')).body.logoUrl).toContain('/images/');
   });
@@ -114,7 +110,7 @@ describe('a branch', () => {
     await pickOnClock('Period 1: until', '02:00');
 
     await tap('Copy to every day');
-    await save();
+    await saveForm();
 
     expect((await stored()).hours).toEqual(
       [1, 2, 3, 4, 5, 6, 7].map((day) => ({ day, open: '09:00', close: '02:00' })),
@@ -127,7 +123,7 @@ describe('a branch', () => {
     await tap(/Baku/);
     await type('Search for a city', 'new york');
     await tap(/New York/, 'radio');
-    await save();
+    await saveForm();
 
     expect((await stored()).timezone).toBe('America/New_York');
   });
@@ -168,9 +164,17 @@ describe('the subscription', () => {
   });
 });
 
-it('words prices as money and roles by name in the activity log', async () => {
-  const { business, owner, staff } = await createCafe();
+it('names roles in the activity log', async () => {
+  const { owner, staff } = await createCafe();
   await owner.patch(`/staff/${staff.id}`, { role: 'manager' });
+
+  await openApp(owner, '/activity');
+
+  expect(await screen.findByText('Role: Staff → Manager')).toBeOnTheScreen();
+});
+
+it('words prices as money in the activity log', async () => {
+  const { business, owner } = await createCafe();
   await runSql(
     `insert into activity (business_id, staff_id, action, subject, changes, created_at)
      values ($1, $2, 'price_changed', 'Latte', '[{"field": "price", "from": 450, "to": 500}]', now())`,
@@ -180,5 +184,4 @@ it('words prices as money and roles by name in the activity log', async () => {
   await openApp(owner, '/activity');
 
   expect(await screen.findByText('Price: 4.50 ₼ → 5.00 ₼')).toBeOnTheScreen();
-  expect(screen.getByText('Role: Staff → Manager')).toBeOnTheScreen();
 });

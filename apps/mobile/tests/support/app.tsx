@@ -35,7 +35,7 @@ async function launchApp(device, path) {
 
 afterEach(async () => {
   await quitApp();
-  usePreferences.setState({ language: 'en', branchId: null });
+  usePreferences.setState({ language: 'en', branchId: null, reportBranchId: null });
   // Calls off the answers and the cache write still on their way, which would reach the next test.
   await endSession('signedOut');
   await AsyncStorage.clear();

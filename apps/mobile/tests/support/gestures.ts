@@ -17,3 +17,14 @@ export async function signIn(email, typedPassword = password) {
   await type('Password', typedPassword);
   await tap('Sign in');
 }
+
+export async function saveForm() {
+  await tap('Save');
+  await screen.findByText('Saved');
+}
+
+/** Reorders a row as a screen reader does. */
+export async function moveUp(name) {
+  const handle = await screen.findByLabelText(`Reorder ${name}`);
+  fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+}
