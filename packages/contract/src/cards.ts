@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { appliedCampaignSchema } from './campaigns';
 import { codeAlphabet, normalizeCode } from './codes';
-import { customerFields, customerSchema, searchQuery } from './customers';
+import { customerFields, customerSchema } from './customers';
+import { searchQuery } from './paging';
 import { programSchema } from './programs';
 import { rewardSchema } from './rewards';
 import { id, instant, requiredText } from './values';

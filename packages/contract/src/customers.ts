@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { businessParams } from './business';
 import { readerLanguage } from './languages';
-import { pageQuery } from './paging';
-import { id, requiredText, text, typedPhone } from './values';
+import { id, requiredText, typedPhone } from './values';
 
 export const customerErrors = {
   phone_invalid: { status: 422, message: "That doesn't look like a phone number." },
@@ -22,9 +21,6 @@ export const customerFields = z.object({ displayName: requiredText(120), phone: 
 
 export const correctCustomerInput = customerFields.partial();
 export type CorrectCustomerInput = z.infer<typeof correctCustomerInput>;
-
-export const searchQuery = pageQuery.extend({ search: text(120).optional() });
-export type SearchQuery = z.infer<typeof searchQuery>;
 
 export const platformCustomerInput = z.object({
   externalId: requiredText(200),

@@ -5,8 +5,6 @@ import { optionChoiceSchema } from './menu';
 import { pageQuery } from './paging';
 import { id, idList, instant, text } from './values';
 
-export * from './order-pricing';
-
 export const orderErrors = {
   product_unavailable: { status: 409, message: "{{name}} isn't available right now." },
   options_invalid: { status: 409, message: 'Choose the options for {{name}} again.' },

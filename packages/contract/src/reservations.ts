@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { searchQuery } from './customers';
-import { pageQuery } from './paging';
+import { pageQuery, searchQuery } from './paging';
 import {
   longestResourceLabel,
   resourceFields,
@@ -9,6 +8,7 @@ import {
   type ResourceType,
 } from './resources';
 import { id, instant, localDate, requiredText, text, wallTime, type WallTime } from './values';
+import { addWallMinutes } from './wall-clock';
 
 export const reservationErrors = {
   reservation_overlap: { status: 409, message: '{{label}} is already booked at that time.' },
@@ -57,15 +57,6 @@ export const holdingStatuses: ReservationStatus[] = ['confirmed', 'checked_in'];
 export const editableReservationStatuses: ReservationStatus[] = ['requested', ...holdingStatuses];
 /** These are left out of every count. */
 export const calledOffStatuses: ReservationStatus[] = ['declined', 'cancelled'];
-
-// Wall times are reckoned as if in UTC, which has no clock changes, so no device's zone can bend them.
-const onSteadyClock = (time: WallTime) => Date.parse(`${time}:00Z`);
-
-export const addWallMinutes = (time: WallTime, minutes: number): WallTime =>
-  new Date(onSteadyClock(time) + minutes * 60_000).toISOString().slice(0, 16);
-
-export const wallMinutesBetween = (from: WallTime, until: WallTime) =>
-  (onSteadyClock(until) - onSteadyClock(from)) / 60_000;
 
 /** Two hours at a table, an hour for a service, and a room until noon the next day. */
 export function usualEnd(type: ResourceType, start: WallTime): WallTime {

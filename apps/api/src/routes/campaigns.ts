@@ -4,18 +4,12 @@ import {
   campaignsQuery,
   createCampaignInput,
   currentDiscountSchema,
-  deliverySchema,
   discountQuery,
   idParams,
   noContent,
   pageOf,
-  pageQuery,
-  pushInput,
-  pushPreviewSchema,
-  pushResultSchema,
   reachQuery,
   reachSchema,
-  requiredKeyHeaders,
   updateCampaignInput,
 } from '@mohur/contract';
 import type { Context } from '../context';
@@ -25,8 +19,6 @@ import { readCurrentDiscount } from '../services/campaigns/match';
 import { listCampaigns, readCampaign } from '../services/campaigns/read';
 import { readResults } from '../services/campaigns/results';
 import { createCampaign, deleteCampaign, updateCampaign } from '../services/campaigns/save';
-import { listDeliveries } from '../services/pushes/read';
-import { previewPush, sendPush } from '../services/pushes/send';
 
 export function campaignRoutes(api: Api, context: Context) {
   api.get('/campaigns', {
@@ -89,7 +81,7 @@ export function campaignRoutes(api: Api, context: Context) {
       params: idParams,
       response: { 204: noContent },
     },
-    async handler({ member, params }, reply) {
+    handler: async ({ member, params }, reply) => {
       await deleteCampaign(context, member, params.id);
       return reply.code(204).send();
     },
@@ -103,39 +95,5 @@ export function campaignRoutes(api: Api, context: Context) {
       response: { 200: campaignResultsSchema },
     },
     handler: ({ member, params }) => readResults(context, member, params.id),
-  });
-
-  api.get('/campaigns/:id/push-preview', {
-    config: { permission: 'campaigns.manage' },
-    schema: {
-      summary: 'Read what a push would say, and to how many',
-      params: idParams,
-      response: { 200: pushPreviewSchema },
-    },
-    handler: ({ member, params }) => previewPush(context, member, params.id),
-  });
-
-  api.post('/campaigns/:id/push', {
-    config: { permission: 'campaigns.manage' },
-    schema: {
-      summary: "Send a campaign's one push; the body may be left out",
-      params: idParams,
-      headers: requiredKeyHeaders,
-      body: pushInput,
-      response: { 200: pushResultSchema },
-    },
-    handler: ({ member, params, body, headers }) =>
-      sendPush(context, member, params.id, body ?? {}, headers['idempotency-key']),
-  });
-
-  api.get('/campaigns/:id/deliveries', {
-    config: { permission: 'campaigns.manage' },
-    schema: {
-      summary: "List a push's deliveries",
-      params: idParams,
-      querystring: pageQuery,
-      response: { 200: pageOf(deliverySchema) },
-    },
-    handler: ({ member, params, query }) => listDeliveries(context, member, params.id, query),
   });
 }

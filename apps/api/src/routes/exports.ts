@@ -17,7 +17,6 @@ export function exportRoutes(api: Api, context: Context) {
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${params.kind}.csv"`)
-        .header('cache-control', 'no-store')
         .send(csv);
     },
   });

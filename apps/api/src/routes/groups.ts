@@ -81,7 +81,7 @@ export function groupRoutes(api: Api, context: Context) {
       params: idParams,
       response: { 204: noContent },
     },
-    async handler({ member, params }, reply) {
+    handler: async ({ member, params }, reply) => {
       await deleteGroup(context, member, params.id);
       return reply.code(204).send();
     },

@@ -4,8 +4,7 @@ import type { Api } from '../http/api';
 import { invitationPage } from '../mail/invitation';
 import { passwordResetPage } from '../mail/password-reset';
 
-const sendPage = (reply: FastifyReply, page: string) =>
-  reply.type('text/html; charset=utf-8').header('cache-control', 'no-store').send(page);
+const sendPage = (reply: FastifyReply, page: string) => reply.type('text/html; charset=utf-8').send(page);
 
 export function mailedLinkRoutes(api: Api) {
   api.get('/invite/:code', {

@@ -7,6 +7,7 @@ import type {
   OpeningPeriod,
   Role,
   StaffMember,
+  Subscription,
 } from '@mohur/contract';
 import type { Generated } from 'kysely';
 
@@ -29,6 +30,7 @@ export interface AccountTables {
     active: Generated<boolean>;
     createdAt: Instant;
   };
+  subscriptions: Subscription;
   branches: {
     id: Generated<string>;
     businessId: string;
@@ -53,6 +55,7 @@ export interface AccountTables {
   };
   staffBranches: { businessId: string; staffId: string; branchId: string };
   invitations: { id: Generated<string>; staffId: string; codeHash: string | null; expiresAt: Instant | null };
+  passwordResets: { staffId: string; codeHash: string; expiresAt: Instant };
   sessions: {
     id: Generated<string>;
     staffId: string;

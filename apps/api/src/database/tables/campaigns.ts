@@ -66,6 +66,4 @@ export interface CampaignTables {
   };
   /** Added to the loyalty table. `bonusCount` is the part of `count` that the campaign gave. */
   stamps: { bonusCount: Generated<number>; campaignId: string | null };
-  /** Added to the orders table. `discount` has already been taken off `total`. */
-  orders: { discount: Generated<number>; percentOff: Generated<number>; campaignId: string | null };
 }

@@ -7,12 +7,10 @@ import type { LoyaltyTables } from './loyalty';
 import type { MenuTables } from './menu';
 import type { OrderTables } from './orders';
 import type { ReservationTables } from './reservations';
-import type { SetupTables } from './setup';
 
 export type Tables = AccountTables &
   ImageTables &
   LoyaltyTables &
-  SetupTables &
   MenuTables &
   OrderTables &
   ReservationTables &

@@ -21,6 +21,10 @@ export interface OrderTables {
     tableLabel: string | null;
     note: string | null;
     total: number;
+    /** Already taken off `total`. */
+    discount: Generated<number>;
+    percentOff: Generated<number>;
+    campaignId: string | null;
     currency: string;
     status: Generated<OrderStatus>;
     cancelReason: string | null;
