@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { currencyDecimals, type Card, type ListedOrder, type Page, type Storefront } from '@mohur/contract';
+import type { Card, ListedOrder, Page, Storefront } from '@mohur/contract';
 import { renderANSI } from 'uqr';
+import { inMajorUnits } from '../../apps/api/src/services/exports/sheet';
 import { findBranch } from './branches';
 import { platform, type Command } from './platform';
 
@@ -17,9 +18,8 @@ function pickSome<Item>(items: Item[], count: number): Item[] {
 }
 
 function describeOrder({ number, localCreatedAt, status, items, total, currency }: ListedOrder) {
-  const decimals = currencyDecimals(currency);
   const lines = items.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
-  const amount = (total / 10 ** decimals).toFixed(decimals);
+  const amount = inMajorUnits(total, currency);
   return `#${number}  ${localCreatedAt.replace('T', ' ')}  ${status}  ${lines}  ${amount} ${currency}`;
 }
 

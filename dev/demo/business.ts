@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Instant, Role } from '@mohur/contract';
+import { everyWeekday, type Instant, type Role } from '@mohur/contract';
 import type { Database } from '../../apps/api/src/database/connection';
 import { toJson } from '../../apps/api/src/database/expressions';
 import { hashPassword } from '../../apps/api/src/services/auth/passwords';
@@ -21,7 +21,7 @@ const branchProfiles = [
 
 async function addBranch({ database, now, businessId }: Founding, position: 0 | 1 | 2): Promise<DemoBranch> {
   const { weekendClose, ...profile } = branchProfiles[position];
-  const hours = [1, 2, 3, 4, 5, 6, 7].map((day) => ({
+  const hours = everyWeekday.map((day) => ({
     day,
     open: '08:00',
     close: day === 5 || day === 6 ? weekendClose : '22:00',

@@ -5,14 +5,11 @@ import { fakeSubscriptionSource } from '../fake-subscription';
 import { BrowserClockPicker } from './BrowserClockPicker';
 import { PasteCamera } from './PasteCamera';
 import { browserDocuments } from './browser-documents';
+import { download } from './download';
 import { pickFile } from './pick-file';
 
 /** Set from the browser's console or by a journey, such as `localStorage['preview.camera'] = 'denied'`. */
 const setting = (name: string) => localStorage.getItem(`preview.${name}`);
-
-function download(name: string, href: string) {
-  Object.assign(document.createElement('a'), { download: name, href }).click();
-}
 
 function watchNetwork(_apiUrl: string, onChange: (hasNetwork: boolean) => void) {
   const listeners = new AbortController();

@@ -1,4 +1,5 @@
 import type { Device } from '../../apps/mobile/src/lib/device';
+import { download } from './download';
 import { pickFile } from './pick-file';
 
 export const browserDocuments: Device['documents'] = {
@@ -7,7 +8,6 @@ export const browserDocuments: Device['documents'] = {
   async shareCsv(name, { url, headers }) {
     const response = await fetch(url, { headers });
     if (!response.ok) throw new Error(`The download got ${response.status}.`);
-    const href = URL.createObjectURL(await response.blob());
-    Object.assign(document.createElement('a'), { download: name, href }).click();
+    download(name, URL.createObjectURL(await response.blob()));
   },
 };

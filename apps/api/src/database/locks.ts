@@ -7,3 +7,18 @@ export async function takeTurn(transaction: Database, ...subject: string[]) {
     transaction,
   );
 }
+
+type LockableTable = 'campaigns' | 'customerGroups' | 'customers' | 'forms' | 'orders' | 'programs';
+
+/**
+ * One of a business's rows, for the caller to lock as strongly as it needs. Read the record in a query
+ * of its own afterwards: a query that waited for the lock still sees the related rows as they were before.
+ */
+export function rowToLock(
+  transaction: Database,
+  { businessId }: { businessId: string },
+  table: LockableTable,
+  id: string,
+) {
+  return transaction.selectFrom(table).select('id').where('businessId', '=', businessId).where('id', '=', id);
+}

@@ -21,6 +21,3 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 /** The SMTP server's final word that it takes no mail for the address. Trying again wouldn't help. */
 export const isUnknownRecipient = (error: Error & { command?: string; responseCode?: number }) =>
   error.command === 'RCPT TO' && error.responseCode === 550;
-
-/** Mail and pages are written in the app's two languages. */
-export const mailLanguage = (businessLanguage: string) => (businessLanguage === 'az' ? 'az' : 'en');

@@ -30,6 +30,11 @@ export function requireBranch(actor: Actor, branchId: string): BranchSummary {
   return branch;
 }
 
+/** The branch that was asked for, or else all of the actor's. */
+export function branchesInView(actor: Actor, branchId?: string): string[] {
+  return branchId ? [requireBranch(actor, branchId).id] : actor.branchIds;
+}
+
 /** For new activity, which a deactivated branch doesn't take. */
 export function requireActiveBranch(actor: Actor, branchId: string): BranchSummary {
   const branch = requireBranch(actor, branchId);

@@ -1,8 +1,9 @@
 import { mailedCodeLength, normalizeCode, type ResetPasswordInput, type SignedIn } from '@mohur/contract';
 import type { Context } from '../../context';
 import { enqueue } from '../../jobs/queue';
-import { mailLanguage } from '../../mail/mailer';
 import { passwordResetMail } from '../../mail/password-reset';
+import { allowances } from '../../support/allowances';
+import { wordingIn } from '../../support/languages';
 import { fieldRefusal } from '../../support/refusal';
 import { digest, randomCode } from '../../support/secrets';
 import { limitFailures, spendAttempt } from '../../support/throttle';
@@ -13,8 +14,8 @@ import { replacePassword } from './password';
 
 /** Only the job looks the address up, so neither the answer nor its timing tells who has an account. */
 export async function requestPasswordReset(context: Context, email: string, address: string): Promise<void> {
-  await spendAttempt(context, { key: ['forgot-password', email], attempts: 5, minutes: 60 });
-  await spendAttempt(context, { key: ['forgot-password', address], attempts: 100, minutes: 60 });
+  await spendAttempt(context, allowances.resetMailsByEmail(email));
+  await spendAttempt(context, allowances.resetMailsByAddress(address));
   await enqueue(context.database, 'mailPasswordReset', { email });
 }
 
@@ -36,7 +37,7 @@ export async function mailPasswordReset(context: Context, { email }: { email: st
     .onConflict((conflict) => conflict.column('staffId').doUpdateSet(reset))
     .execute();
 
-  const write = passwordResetMail[mailLanguage(account.defaultLanguage)];
+  const write = wordingIn(account.defaultLanguage, passwordResetMail);
   const link = `${context.publicUrl}/reset-password/${code}`;
   await context.mailer.send({ to: email, ...write({ link, code }) });
 }
@@ -59,7 +60,7 @@ export async function resetPassword(
   input: ResetPasswordInput,
   address: string,
 ): Promise<SignedIn> {
-  const allowance = { key: ['reset-password', address], attempts: 200, minutes: 15 };
+  const allowance = allowances.resetCodes(address);
   const staffId = await limitFailures(context, [allowance], () => spendResetCode(context, input));
   return startSession(context, staffId);
 }

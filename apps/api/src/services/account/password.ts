@@ -2,13 +2,14 @@ import type { ChangePasswordInput } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Member } from '../../support/access';
+import { allowances } from '../../support/allowances';
 import { fieldRefusal } from '../../support/refusal';
 import { limitFailures } from '../../support/throttle';
 import { hashPassword, isRightPassword } from '../auth/passwords';
 
 /** A phone left on the counter is signed in, so being signed in doesn't prove who is holding it. */
 export function requireOwnPassword(context: Context, { staffId }: Member, password: string): Promise<void> {
-  return limitFailures(context, [{ key: ['password', staffId], attempts: 10, minutes: 15 }], async () => {
+  return limitFailures(context, [allowances.ownPassword(staffId)], async () => {
     const { passwordHash } = await context.database
       .selectFrom('staff')
       .select('passwordHash')

@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import { toJson } from '../../database/expressions';
 import type { Actor, Member } from '../../support/access';
 
-interface Activity {
+export interface Activity {
   action: ActivityAction;
   /**
    * The name of what was changed. Never a person's, which could not be erased from here:
@@ -15,15 +15,16 @@ interface Activity {
   at: Instant;
 }
 
-export async function recordActivity(
-  transaction: Database,
-  { businessId, staffId }: Member,
-  { action, subject, changes = [], at }: Activity,
-) {
+function toRow({ businessId, staffId }: Member, { action, subject, changes = [], at }: Activity) {
   const about = typeof subject === 'string' ? { subject } : { subject: '', subjectStaffId: subject.staffId };
+  return { ...about, businessId, staffId, action, changes: toJson(changes), createdAt: at };
+}
+
+export async function recordActivity(transaction: Database, member: Member, ...activities: Activity[]) {
+  if (activities.length === 0) return;
   await transaction
     .insertInto('activity')
-    .values({ ...about, businessId, staffId, action, changes: toJson(changes), createdAt: at })
+    .values(activities.map((activity) => toRow(member, activity)))
     .execute();
 }
 

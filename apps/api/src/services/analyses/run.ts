@@ -8,12 +8,13 @@ import { sql } from 'kysely';
 import { builtInAnalyser } from '../../analyser/built-in';
 import type { Context } from '../../context';
 import { toJson } from '../../database/expressions';
-import type { Member } from '../../support/access';
+import { branchesInView, type Member } from '../../support/access';
+import { allowances } from '../../support/allowances';
 import { Refusal } from '../../support/refusal';
 import { spendAttempt } from '../../support/throttle';
 import { addTime } from '../../support/time';
 import { readForm } from '../forms/read';
-import { branchesInView, fromResponses, type ResponseSet } from '../responses/read';
+import { fromResponses, type ResponseSet } from '../responses/read';
 import { findWithBuiltIn, findWithModel, type ResponseComment } from './findings';
 import { readAnalysis, readerWording } from './read';
 import type { Figures } from './summary';
@@ -79,7 +80,7 @@ export async function analyseForm(
     throw new Refusal('too_few_responses', { details });
   }
 
-  await spendAttempt(context, { key: ['analyses', member.businessId], attempts: 600, minutes: 60 });
+  await spendAttempt(context, allowances.analyses(member.businessId));
   const figures = { periodDays, ...counts };
   const wording = readerWording(member, { language });
   const findings = await analyseComments(context, responsesWithin(periodDays), figures, wording);

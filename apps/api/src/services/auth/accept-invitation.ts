@@ -1,6 +1,7 @@
 import { normalizeCode, type AcceptInvitationInput, type SignedIn } from '@mohur/contract';
 import type { Context } from '../../context';
 import { onViolation } from '../../database/failures';
+import { allowances } from '../../support/allowances';
 import { fieldRefusal, Refusal } from '../../support/refusal';
 import { digest } from '../../support/secrets';
 import { limitFailures } from '../../support/throttle';
@@ -38,7 +39,7 @@ export async function acceptInvitation(
   input: AcceptInvitationInput,
   address: string,
 ): Promise<SignedIn> {
-  const allowance = { key: ['invitation', address], attempts: 200, minutes: 15 };
+  const allowance = allowances.invitationCodes(address);
   const member = await limitFailures(context, [allowance], () => activateInvited(context, input));
   return startSession(context, member.id);
 }

@@ -1,6 +1,7 @@
 import type { LoginInput, SignedIn } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { allowances } from '../../support/allowances';
 import { Refusal } from '../../support/refusal';
 import { limitFailures, type Allowance } from '../../support/throttle';
 import { isRightPassword } from './passwords';
@@ -13,9 +14,9 @@ interface Account {
 
 // The narrowest comes first, so one person's typos stop there and spare the café's shared address.
 const loginAllowances = (email: string, address: string): Allowance[] => [
-  { key: ['login', email, address], attempts: 10, minutes: 15 },
-  { key: ['login', address], attempts: 200, minutes: 15 },
-  { key: ['login', email], attempts: 50, minutes: 15 },
+  allowances.loginsByEmailAndAddress(email, address),
+  allowances.loginsByAddress(address),
+  allowances.loginsByEmail(email),
 ];
 
 async function identify(context: Context, { email, password }: LoginInput): Promise<Account> {

@@ -1,14 +1,12 @@
-import { isWithinPeriods, type Branch, type Instant, type Page, type PageQuery } from '@mohur/contract';
+import type { Branch, Instant, Page, PageQuery } from '@mohur/contract';
 import type { Context } from '../../context';
 import { anyOf } from '../../database/expressions';
 import { ownBranches, requireBranch, type Actor } from '../../support/access';
+import { isOpenAt } from '../../support/opening-hours';
 import { oldestFirst, readPage } from '../../support/paging';
-import { inZone } from '../../support/time';
 
 export function presentBranch(branch: Omit<Branch, 'openNow'>, now: Instant): Branch {
-  const local = inZone(now, branch.timezone);
-  const time = local.toPlainTime().toString({ smallestUnit: 'minute' });
-  return { ...branch, openNow: branch.active && isWithinPeriods(branch.hours, local.dayOfWeek, time) };
+  return { ...branch, openNow: branch.active && isOpenAt(branch.hours, now, branch.timezone) };
 }
 
 export async function readBranch(context: Context, actor: Actor, branchId: string): Promise<Branch> {

@@ -3,6 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { isoInstant } from '../../database/expressions';
+import { rowToLock } from '../../database/locks';
 import { requireAnyBranch, requireEveryBranch, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
@@ -66,12 +67,7 @@ export async function requireCampaign(database: Database, actor: Actor, campaign
 
 /** Every change starts here. Stamps and orders that name the campaign don't wait for this lock. */
 export async function lockOwnCampaign(transaction: Database, actor: Actor, campaignId: string, now: Instant) {
-  await transaction
-    .selectFrom('campaigns')
-    .where('businessId', '=', actor.businessId)
-    .where('id', '=', campaignId)
-    .forNoKeyUpdate()
-    .execute();
+  await rowToLock(transaction, actor, 'campaigns', campaignId).forNoKeyUpdate().execute();
   const campaign = await requireCampaign(transaction, actor, campaignId, now);
   requireEveryBranch(actor, campaign.branchIds);
   return campaign;

@@ -9,6 +9,7 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import { rowToLock } from '../../database/locks';
 import { requireEveryBranch, type Member } from '../../support/access';
 import { requireRoomFor } from '../../support/limits';
 import { fieldRefusal, notFound, Refusal } from '../../support/refusal';
@@ -22,11 +23,7 @@ const isNotOver = (now: Instant) => sql`(ended_at is null and (published_at is n
 /** The lock keeps the group from being deleted before the campaign is saved. */
 async function holdGroup(transaction: Database, member: Member, groupId: string | null) {
   if (!groupId) return;
-  await transaction
-    .selectFrom('customerGroups')
-    .select('id')
-    .where('businessId', '=', member.businessId)
-    .where('id', '=', groupId)
+  await rowToLock(transaction, member, 'customerGroups', groupId)
     .forKeyShare()
     .executeTakeFirstOrThrow(notFound);
 }

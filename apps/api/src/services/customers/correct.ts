@@ -1,10 +1,11 @@
 import { searchTextOf, type CorrectCustomerInput, type Customer } from '@mohur/contract';
 import type { Context } from '../../context';
 import { onViolation } from '../../database/failures';
+import { rowToLock } from '../../database/locks';
 import type { Member } from '../../support/access';
 import { requirePhone } from '../../support/phones';
 import { fieldRefusal } from '../../support/refusal';
-import { customerColumns, fromCustomers, requireCustomer } from './read';
+import { customerColumns, requireCustomer } from './read';
 
 export const phoneTaken = () => fieldRefusal('phone', 'phone_taken');
 export const refusePhoneClash = onViolation('customers_phone', phoneTaken);
@@ -16,7 +17,7 @@ export function correctCustomer(
   input: CorrectCustomerInput,
 ): Promise<Customer> {
   return context.database.transaction().execute(async (transaction) => {
-    await fromCustomers(transaction, member).where('id', '=', customerId).forNoKeyUpdate().execute();
+    await rowToLock(transaction, member, 'customers', customerId).forNoKeyUpdate().execute();
     const customer = await requireCustomer(transaction, member, customerId);
     const displayName = input.displayName ?? customer.displayName;
     const phone = input.phone ? requirePhone(input.phone, member.business.country) : customer.phone;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
+import { rowToLock } from '../../database/locks';
 import type { Actor } from '../../support/access';
 import { notFound } from '../../support/refusal';
 import { eraseFromOrders } from '../orders/erase';
@@ -10,11 +11,7 @@ const nobody = { displayName: '', phone: null, externalId: null, pushToken: null
 /** Removes what identifies the person. Their stamps and rewards stay, so past counts don't move. */
 export function eraseCustomer(context: Context, actor: Actor, customerId: string): Promise<void> {
   return context.database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom('customers')
-      .select('id')
-      .where('businessId', '=', actor.businessId)
-      .where('id', '=', customerId)
+    await rowToLock(transaction, actor, 'customers', customerId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(notFound);
 

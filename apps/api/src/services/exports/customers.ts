@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { ownBranches } from '../../support/access';
-import { alphabetically, readPage } from '../../support/paging';
+import { alphabetically } from '../../support/paging';
+import { fromCustomers } from '../customers/read';
 import { runsAtAny } from '../programs/read';
 import { eachPage, type Cell, type ExportScope, type Sheet } from './sheet';
 
@@ -27,16 +28,15 @@ function cardCells({ context, member, branchIds }: ExportScope) {
 export async function* customerSheet(scope: ExportScope): Sheet {
   const { context, member, branchId, words } = scope;
   const withoutCards = member.role === 'owner' && !branchId ? [noCard] : [];
-  const customers = context.database
-    .selectFrom('customers')
-    .select(['id', 'displayName', 'phone', cardCells(scope).as('cards')])
-    .where('businessId', '=', member.businessId)
-    .where('erasedAt', 'is', null);
+  const customers = fromCustomers(context.database, member).select([
+    'id',
+    'displayName',
+    'phone',
+    cardCells(scope).as('cards'),
+  ]);
 
   yield [words.headings.customers];
-  for await (const page of eachPage((query) =>
-    readPage(customers, query, alphabetically('customers.displayName')),
-  )) {
+  for await (const page of eachPage(customers, alphabetically('customers.displayName'))) {
     yield page.flatMap(({ id, displayName, phone, cards }) =>
       (cards ?? withoutCards).map((card) => [displayName, phone, ...card, id]),
     );

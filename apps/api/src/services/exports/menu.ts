@@ -1,7 +1,8 @@
 import type { MenuCategory, Product } from '@mohur/contract';
 import { sql } from 'kysely';
+import { inMainLanguage } from '../../support/languages';
 import { listCategories } from '../menu/read';
-import { inMainLanguage, inMajorUnits, type Cell, type ExportScope, type Sheet } from './sheet';
+import { inMajorUnits, type Cell, type ExportScope, type Sheet } from './sheet';
 
 type ExportedProduct = Pick<Product, 'id' | 'name' | 'description' | 'price' | 'available' | 'optionGroups'>;
 

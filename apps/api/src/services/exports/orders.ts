@@ -2,9 +2,10 @@ import type { LocalizedText, OptionChoice } from '@mohur/contract';
 import { sql } from 'kysely';
 import { anyOf } from '../../database/expressions';
 import type { Member } from '../../support/access';
-import { oldestFirst, readPage } from '../../support/paging';
+import { inMainLanguage } from '../../support/languages';
+import { oldestFirst } from '../../support/paging';
 import { addTime } from '../../support/time';
-import { atBranchTime, eachPage, inMainLanguage, inMajorUnits, type ExportScope, type Sheet } from './sheet';
+import { atBranchTime, eachPage, inMajorUnits, type ExportScope, type Sheet } from './sheet';
 
 interface Line {
   name: LocalizedText;
@@ -52,7 +53,7 @@ export async function* orderSheet(scope: ExportScope): Sheet {
   const orders = selectOrders(scope);
 
   yield [words.headings.orders];
-  for await (const page of eachPage((query) => readPage(orders, query, oldestFirst('orders.createdAt')))) {
+  for await (const page of eachPage(orders, oldestFirst('orders.createdAt'))) {
     yield page.map((order) => [
       order.placed,
       order.branch,

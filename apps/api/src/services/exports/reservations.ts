@@ -1,4 +1,4 @@
-import { oldestFirst, readPage } from '../../support/paging';
+import { oldestFirst } from '../../support/paging';
 import { addTime } from '../../support/time';
 import { atBranchTime, eachPage, type ExportScope, type Sheet } from './sheet';
 
@@ -29,7 +29,7 @@ export async function* reservationSheet(scope: ExportScope): Sheet {
   yield [words.headings.reservations];
   for (const branchId of branchIds) {
     const reservations = selectReservations(scope, branchId);
-    for await (const page of eachPage((query) => readPage(reservations, query, byStart))) {
+    for await (const page of eachPage(reservations, byStart)) {
       yield page.map((reservation) => [
         reservation.branch,
         reservation.start,

@@ -1,17 +1,13 @@
-import { oldestFirst, readPage } from '../../support/paging';
+import { inMainLanguage } from '../../support/languages';
+import { oldestFirst } from '../../support/paging';
 import { withWording } from '../responses/answers';
-import { fromResponses } from '../responses/read';
-import { atBranchTime, eachPage, inMainLanguage, type ExportScope, type Sheet } from './sheet';
+import { fromResponses, withBranchAndVersion } from '../responses/read';
+import { atBranchTime, eachPage, type ExportScope, type Sheet } from './sheet';
 
 function selectResponses({ context, member, branchId, days }: ExportScope) {
-  return fromResponses(context.database, member, { branchId, days }, context.clock())
-    .innerJoin('branches', 'branches.id', 'responses.branchId')
+  const responses = fromResponses(context.database, member, { branchId, days }, context.clock());
+  return withBranchAndVersion(responses)
     .innerJoin('forms', 'forms.id', 'responses.formId')
-    .innerJoin('formVersions', (join) =>
-      join
-        .onRef('formVersions.formId', '=', 'responses.formId')
-        .onRef('formVersions.version', '=', 'responses.formVersion'),
-    )
     .select(['responses.id', 'responses.language', 'responses.answers', 'formVersions.questions'])
     .select([
       'branches.name as branch',
@@ -26,9 +22,7 @@ export async function* responseSheet(scope: ExportScope): Sheet {
   const responses = selectResponses(scope);
 
   yield [words.headings.responses];
-  for await (const page of eachPage((query) =>
-    readPage(responses, query, oldestFirst('responses.createdAt')),
-  )) {
+  for await (const page of eachPage(responses, oldestFirst('responses.createdAt'))) {
     yield page.flatMap((response) =>
       withWording(response.answers, response.questions).map(({ label, optionLabel, value }) => [
         response.sent,

@@ -1,14 +1,8 @@
-import {
-  currencyDecimals,
-  pickTranslation,
-  type ExportQuery,
-  type LocalizedText,
-  type Page,
-  type PageQuery,
-} from '@mohur/contract';
-import { sql } from 'kysely';
+import { currencyDecimals, type ExportQuery } from '@mohur/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Context } from '../../context';
 import type { Member } from '../../support/access';
+import { readPage, type Ordering } from '../../support/paging';
 import type { ExportWording } from './wording';
 
 export type Cell = string | number | null;
@@ -27,10 +21,13 @@ export interface ExportScope extends ExportQuery {
 const pageSize = 100;
 
 /** Each page is a query of its own, so no connection is held while a slow phone catches up. */
-export async function* eachPage<Item>(read: (page: PageQuery) => Promise<Page<Item>>) {
+export async function* eachPage<Tables, Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  order: Ordering,
+) {
   let cursor: string | undefined;
   do {
-    const page = await read({ cursor, limit: pageSize });
+    const page = await readPage(query, { cursor, limit: pageSize }, order);
     yield page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
@@ -44,6 +41,3 @@ export function inMajorUnits(amount: number, currency: string) {
   const decimals = currencyDecimals(currency);
   return (amount / 10 ** decimals).toFixed(decimals);
 }
-
-export const inMainLanguage = ({ business }: Member, translations: LocalizedText) =>
-  pickTranslation(translations, business.defaultLanguage, business.defaultLanguage);

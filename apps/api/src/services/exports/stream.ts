@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import type { ExportKind, ExportQuery } from '@mohur/contract';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
-import { requireBranch, type Member } from '../../support/access';
+import { branchesInView, type Member } from '../../support/access';
 import { analyticsSheet } from './analytics';
 import { customerSheet } from './customers';
 import { menuSheet } from './menu';
@@ -34,7 +34,7 @@ async function* toCsv(sheet: Sheet) {
 }
 
 export function streamExport(context: Context, member: Member, kind: ExportKind, query: ExportQuery) {
-  const branchIds = query.branchId ? [requireBranch(member, query.branchId).id] : member.branchIds;
+  const branchIds = branchesInView(member, query.branchId);
   const sheet = sheets[kind]({ ...query, context, member, branchIds, words: exportWording[query.language] });
   return Readable.from(toCsv(sheet), { objectMode: false });
 }

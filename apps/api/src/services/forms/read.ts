@@ -1,6 +1,7 @@
 import type { ActiveForm, FeedbackForm, Page, PageQuery } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import { rowToLock } from '../../database/locks';
 import type { Actor } from '../../support/access';
 import { newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
@@ -24,10 +25,7 @@ export function readForm(database: Database, actor: Actor, formId: string) {
 
 /** Responses share the lock with each other. A change waits for them, and holds back new ones. */
 export async function lockForm(transaction: Database, actor: Actor, formId: string, to: 'answer' | 'change') {
-  const form = transaction
-    .selectFrom('forms')
-    .where('businessId', '=', actor.businessId)
-    .where('id', '=', formId);
+  const form = rowToLock(transaction, actor, 'forms', formId);
   await (to === 'answer' ? form.forKeyShare() : form.forUpdate()).execute();
   return readForm(transaction, actor, formId);
 }

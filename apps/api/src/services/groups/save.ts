@@ -6,18 +6,16 @@ import type {
   RuleGroupInput,
   UpdateGroupInput,
 } from '@mohur/contract';
-import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { anyOf, toJson } from '../../database/expressions';
-import { takeTurn } from '../../database/locks';
+import { toJson } from '../../database/expressions';
+import { rowToLock, takeTurn } from '../../database/locks';
 import { requireBranch, requireEveryBranch, type Member } from '../../support/access';
 import { requireRoomFor } from '../../support/limits';
-import { fieldRefusal, notFound, Refusal } from '../../support/refusal';
+import { fieldRefusal, Refusal } from '../../support/refusal';
 import { listStarters } from '../campaigns/audience';
-import { fromCustomers, isOwnCustomer } from '../customers/read';
+import { replacePicks, requireEveryPick } from './picks';
 import { requireGroup, selectGroups } from './read';
-import { isPickedFor } from './rule';
 
 /** The rule that the input asks for: null for a picked group, and undefined when it doesn't say. */
 function chooseRule(member: Member, { rule, customerIds }: UpdateGroupInput): GroupRule | null | undefined {
@@ -26,38 +24,6 @@ function chooseRule(member: Member, { rule, customerIds }: UpdateGroupInput): Gr
   if (customerIds?.length) throw fieldRefusal('customerIds', 'group_rule_and_picks');
   if (rule?.branchId) requireBranch(member, rule.branchId);
   return rule;
-}
-
-/** Leaves in place any customer whom the member can't see. */
-async function replacePicks(transaction: Database, member: Member, groupId: string, customerIds: string[]) {
-  const customers = await fromCustomers(transaction, member)
-    .select(isOwnCustomer(member).as('isOwn'))
-    .where('id', '=', anyOf(customerIds))
-    .execute();
-  if (customers.length < customerIds.length) throw notFound();
-  if (customers.some(({ isOwn }) => !isOwn)) throw new Refusal('branch_forbidden');
-
-  await transaction
-    .deleteFrom('groupPicks')
-    .where('groupId', '=', groupId)
-    .where('customerId', 'in', fromCustomers(transaction, member).select('id').where(isOwnCustomer(member)))
-    .execute();
-  if (customerIds.length === 0) return;
-  await transaction
-    .insertInto('groupPicks')
-    .values(customerIds.map((customerId) => ({ businessId: member.businessId, groupId, customerId })))
-    .execute();
-}
-
-/** For a change that drops every pick, which a manager mustn't do to another branch's customers unseen. */
-async function requireEveryPick(transaction: Database, member: Member, groupId: string) {
-  const unseen = await fromCustomers(transaction, member)
-    .select('id')
-    .where(isPickedFor(groupId))
-    .where(sql<boolean>`not ${isOwnCustomer(member)}`)
-    .limit(1)
-    .executeTakeFirst();
-  if (unseen) throw new Refusal('branch_forbidden');
 }
 
 async function insertGroup(transaction: Database, member: Member, input: CreateGroupInput, now: Instant) {
@@ -74,12 +40,7 @@ async function insertGroup(transaction: Database, member: Member, input: CreateG
 
 /** Also waits for any campaign that is taking the group up, so that its branches are counted. */
 async function lockOwnGroup(transaction: Database, member: Member, groupId: string) {
-  await transaction
-    .selectFrom('customerGroups')
-    .where('businessId', '=', member.businessId)
-    .where('id', '=', groupId)
-    .forUpdate()
-    .execute();
+  await rowToLock(transaction, member, 'customerGroups', groupId).forUpdate().execute();
   const group = await requireGroup(transaction, member, groupId);
   requireEveryBranch(member, group.branchIds);
   return group;

@@ -2,6 +2,7 @@ import { mostImagePixels, thumbnailOf, type UploadedImage } from '@mohur/contrac
 import sharp from 'sharp';
 import type { Context } from '../../context';
 import type { Actor } from '../../support/access';
+import { allowances } from '../../support/allowances';
 import { requireRoomFor } from '../../support/limits';
 import { notFound, Refusal } from '../../support/refusal';
 import { spendAttempt } from '../../support/throttle';
@@ -36,7 +37,7 @@ export async function renderSizes(picture: Buffer) {
 export async function storeImage(context: Context, actor: Actor, picture: Buffer): Promise<UploadedImage> {
   const { businessId } = actor;
   if (!isJpegOrPng(picture)) refuseAsUnreadable();
-  await spendAttempt(context, { key: ['images', businessId], attempts: 600, minutes: 60 });
+  await spendAttempt(context, allowances.imageUploads(businessId));
   const sizes = await renderSizes(picture);
   const { id } = await context.database.transaction().execute(async (transaction) => {
     await requireRoomFor(transaction, actor, 'images');

@@ -41,7 +41,7 @@ export function updateCategory(
     const before = await readCategory(transaction, member, categoryId);
     if (fields.name && before.isShared) throw new Refusal('branch_forbidden');
 
-    const { name = before.name, sortIndex = before.sortIndex } = fields;
+    const { name, sortIndex } = { ...before, ...fields };
     await transaction
       .updateTable('menuCategories')
       .set({ name, sortIndex })

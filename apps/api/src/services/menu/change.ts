@@ -4,13 +4,16 @@ import { takeTurn } from '../../database/locks';
 import type { Actor } from '../../support/access';
 
 /** Changes to one menu take turns, so a product can't slip into a category that is being deleted. */
+export const takeMenuTurn = (transaction: Database, actor: Actor) =>
+  takeTurn(transaction, 'menu', actor.businessId);
+
 export function changeMenu<Result>(
   context: Context,
   actor: Actor,
   work: (transaction: Database) => Promise<Result>,
 ) {
   return context.database.transaction().execute(async (transaction) => {
-    await takeTurn(transaction, 'menu', actor.businessId);
+    await takeMenuTurn(transaction, actor);
     return work(transaction);
   });
 }

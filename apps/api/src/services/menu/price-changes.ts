@@ -1,40 +1,35 @@
-import { pickTranslation, type Instant, type LocalizedText, type Product } from '@mohur/contract';
-import type { Database } from '../../database/connection';
-import type { Member } from '../../support/access';
-import { changesBetween, recordActivity } from '../activity/record';
+import type { Instant, Product } from '@mohur/contract';
+import type { Actor } from '../../support/access';
+import { inMainLanguage } from '../../support/languages';
+import { changesBetween, type Activity } from '../activity/record';
 
-function pricesOf(product: Product, language: string) {
-  const wordOf = (name: LocalizedText) => pickTranslation(name, language, language);
+type PricedProduct = Pick<Product, 'id' | 'name' | 'price' | 'optionGroups'>;
+
+function pricesOf(actor: Actor, product: PricedProduct) {
+  const productName = inMainLanguage(actor, product.name);
   const choices = product.optionGroups.flatMap((group) => group.choices);
   return [
-    { id: product.id, subject: wordOf(product.name), price: product.price },
+    { id: product.id, subject: productName, price: product.price },
     ...choices.map(({ id, name, priceDifference }) => ({
       id,
-      subject: `${wordOf(product.name)} (${wordOf(name)})`,
+      subject: `${productName} (${inMainLanguage(actor, name)})`,
       price: priceDifference,
     })),
   ];
 }
 
-/** Notes a change of the product's price, or of a choice's, in the owner's activity log. */
-export async function recordPriceChanges(
-  transaction: Database,
-  member: Member,
-  before: Product,
-  after: Product,
+/** An entry for the activity log for each new price, the product's own or a choice's. */
+export function priceChangesBetween(
+  actor: Actor,
+  before: PricedProduct,
+  after: PricedProduct,
   at: Instant,
-) {
-  const { defaultLanguage } = member.business;
-  const formerPrices = pricesOf(before, defaultLanguage);
-  for (const present of pricesOf(after, defaultLanguage)) {
+): Activity[] {
+  const formerPrices = pricesOf(actor, before);
+  return pricesOf(actor, after).flatMap((present) => {
     const former = formerPrices.find(({ id }) => id === present.id);
-    if (!former || former.price === present.price) continue;
+    if (!former || former.price === present.price) return [];
     const changes = changesBetween(former, present, ['price']);
-    await recordActivity(transaction, member, {
-      action: 'price_changed',
-      subject: present.subject,
-      changes,
-      at,
-    });
-  }
+    return { action: 'price_changed', subject: present.subject, changes, at };
+  });
 }

@@ -10,10 +10,11 @@ import type { Database } from '../../database/connection';
 import { anyOf, toJson } from '../../database/expressions';
 import { requireEveryBranch, type Member } from '../../support/access';
 import { invalidField, Refusal } from '../../support/refusal';
+import { recordActivity } from '../activity/record';
 import { imageIdOf } from '../images/references';
 import { changeMenu } from './change';
 import { settleOptions } from './options';
-import { recordPriceChanges } from './price-changes';
+import { priceChangesBetween } from './price-changes';
 import { readCategory, readProduct } from './read';
 
 async function checkReferences(transaction: Database, member: Member, input: UpdateProductInput) {
@@ -101,7 +102,7 @@ export function updateProduct(
     if (input.branchIds) await assignBranches(transaction, member, productId, input.branchIds);
 
     const after = await readProduct(context, member, productId, transaction);
-    await recordPriceChanges(transaction, member, before, after, context.clock());
+    await recordActivity(transaction, member, ...priceChangesBetween(member, before, after, context.clock()));
     return after;
   });
 }

@@ -1,13 +1,9 @@
-import {
-  isWithinPeriods,
-  type Instant,
-  type OnlineOrdering,
-  type UpdateOrderingInput,
-} from '@mohur/contract';
+import type { Instant, OnlineOrdering, UpdateOrderingInput } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireBranch, type Actor } from '../../support/access';
-import { inZone, wallTimeAt } from '../../support/time';
+import { isOpenAt } from '../../support/opening-hours';
+import { wallTimeAt } from '../../support/time';
 import { endOfPause } from './pauses';
 
 const defaults = { enabled: true, preparationMinutes: 15 };
@@ -34,9 +30,7 @@ type Settings = Awaited<ReturnType<typeof readSettings>>;
 
 /** A branch that has given no hours isn't limited by them. */
 function isOpen({ hours, timezone }: Settings, now: Instant) {
-  const local = inZone(now, timezone);
-  const time = local.toPlainTime().toString({ smallestUnit: 'minute' });
-  return hours.length === 0 || isWithinPeriods(hours, local.dayOfWeek, time);
+  return hours.length === 0 || isOpenAt(hours, now, timezone);
 }
 
 function stateOf(settings: Settings, now: Instant): OnlineOrdering['state'] {

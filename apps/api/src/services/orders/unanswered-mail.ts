@@ -1,6 +1,6 @@
 import type { Context } from '../../context';
-import { mailLanguage } from '../../mail/mailer';
 import { unansweredOrdersMail } from '../../mail/unanswered-orders';
+import { wordingIn } from '../../support/languages';
 import { fromUnansweredOrders } from './unanswered';
 
 /** Sends nothing if the orders have been answered, or the reader has left, since the job was queued. */
@@ -28,7 +28,7 @@ export async function mailUnansweredOrders(
   ]);
   if (!reader || orders.length === 0) return;
 
-  const write = unansweredOrdersMail[mailLanguage(reader.defaultLanguage)];
+  const write = wordingIn(reader.defaultLanguage, unansweredOrdersMail);
   const numbers = orders.map((order) => `#${order.number}`).join(', ');
   await mailer.send({ to: reader.email, ...write({ branchName: reader.branchName, numbers }) });
 }

@@ -2,7 +2,7 @@ import type { Page, Program, ProgramsQuery } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { requireAnyBranch, requireBranch, type Actor } from '../../support/access';
+import { branchesInView, requireAnyBranch, type Actor } from '../../support/access';
 import { oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 
@@ -31,7 +31,7 @@ export async function readProgram(database: Database, actor: Actor, programId: s
 }
 
 export function listPrograms(context: Context, actor: Actor, query: ProgramsQuery): Promise<Page<Program>> {
-  const branchIds = query.branchId ? [requireBranch(actor, query.branchId).id] : actor.branchIds;
+  const branchIds = branchesInView(actor, query.branchId);
   let programs = selectPrograms(context.database, actor).where(runsAtAny('programs.id', branchIds));
   if (query.status) programs = programs.where('status', '=', query.status);
   return readPage(programs, query, oldestFirst('programs.createdAt'));

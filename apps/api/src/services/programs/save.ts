@@ -1,6 +1,7 @@
 import type { CreateProgramInput, Program, UpdateProgramInput } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import { rowToLock } from '../../database/locks';
 import { requireEveryBranch, type Member } from '../../support/access';
 import { requireRoomFor } from '../../support/limits';
 import {
@@ -24,12 +25,7 @@ async function assignBranches(transaction: Database, member: Member, programId: 
 
 /** Waits for the stamps in flight, which share this lock, and holds back new ones. */
 async function lockProgram(transaction: Database, member: Member, programId: string) {
-  await transaction
-    .selectFrom('programs')
-    .where('businessId', '=', member.businessId)
-    .where('id', '=', programId)
-    .forNoKeyUpdate()
-    .execute();
+  await rowToLock(transaction, member, 'programs', programId).forNoKeyUpdate().execute();
   return readProgram(transaction, member, programId);
 }
 

@@ -30,7 +30,7 @@ async function lockReservation(transaction: Database, actor: Actor, reservationI
 
 /** An unchanged wall time keeps its instant, which matters in the hour that the clocks repeat. */
 function editedSpan(before: Reservation, changes: UpdateReservationInput, timezone: string) {
-  const { localStart = before.localStart, localEnd = before.localEnd } = changes;
+  const { localStart, localEnd } = { ...before, ...changes };
   return requireSpan(
     localStart === before.localStart ? before.start : requireInstantAt(localStart, timezone, 'localStart'),
     localEnd === before.localEnd ? before.end : requireInstantAt(localEnd, timezone, 'localEnd'),

@@ -12,7 +12,7 @@ import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, matchesTyped } from '../../database/expressions';
-import { requireBranch, type Actor } from '../../support/access';
+import { branchesInView, requireBranch, type Actor } from '../../support/access';
 import { newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { localDateAt, localDaySpan, wallTimeAt, type Span } from '../../support/time';
@@ -81,7 +81,7 @@ function isOnDate(actor: Actor, branchIds: string[], date: string) {
 
 /** One day reads from morning to night. Any other list starts with the latest. */
 export async function listReservations(context: Context, actor: Actor, query: ReservationsQuery) {
-  const branchIds = query.branchId ? [requireBranch(actor, query.branchId).id] : actor.branchIds;
+  const branchIds = branchesInView(actor, query.branchId);
   let rows = selectReservations(context.database, actor)
     .where('branchId', '=', query.branchId ?? anyOf(branchIds))
     .where(matchesTyped('searchText', query.search));

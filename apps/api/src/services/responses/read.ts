@@ -10,14 +10,11 @@ import {
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
-import { requireBranch, type Actor } from '../../support/access';
+import { branchesInView, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { addTime, wallTimeAt } from '../../support/time';
 import { readForm } from '../forms/read';
 import { withWording } from './answers';
-
-export const branchesInView = (actor: Actor, branchId?: string) =>
-  branchId ? [requireBranch(actor, branchId).id] : actor.branchIds;
 
 /** The responses at the actor's branches that pass the filters. `days` counts back from `now`. */
 export function fromResponses(database: Database, actor: Actor, filters: ResponseFilters, now: Instant) {
@@ -33,17 +30,22 @@ export function fromResponses(database: Database, actor: Actor, filters: Respons
 }
 export type ResponseSet = ReturnType<typeof fromResponses>;
 
-export async function readResponsePage(
-  responses: ResponseSet,
-  query: PageQuery,
-): Promise<Page<FeedbackResponse>> {
-  const rows = responses
+/** Joins each response's branch, and the version of the form that it answered. */
+export function withBranchAndVersion(responses: ResponseSet) {
+  return responses
     .innerJoin('branches', 'branches.id', 'responses.branchId')
     .innerJoin('formVersions', (join) =>
       join
         .onRef('formVersions.formId', '=', 'responses.formId')
         .onRef('formVersions.version', '=', 'responses.formVersion'),
-    )
+    );
+}
+
+export async function readResponsePage(
+  responses: ResponseSet,
+  query: PageQuery,
+): Promise<Page<FeedbackResponse>> {
+  const rows = withBranchAndVersion(responses)
     .selectAll('responses')
     .select(['formVersions.questions', 'branches.timezone']);
 

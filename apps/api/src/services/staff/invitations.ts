@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { enqueue } from '../../jobs/queue';
 import { invitationMail } from '../../mail/invitation';
-import { mailLanguage } from '../../mail/mailer';
+import { wordingIn } from '../../support/languages';
 import { digest, randomCode } from '../../support/secrets';
 import { addTime } from '../../support/time';
 
@@ -35,7 +35,7 @@ export async function mailInvitation(
     .executeTakeFirst();
   if (!invited) return;
 
-  const write = invitationMail[mailLanguage(invited.defaultLanguage)];
+  const write = wordingIn(invited.defaultLanguage, invitationMail);
   const link = `${context.publicUrl}/invite/${code}`;
   await context.mailer.send({
     to: invited.email,

@@ -2,6 +2,7 @@ import type { InviteMemberInput, TeamMember } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Member } from '../../support/access';
+import { allowances } from '../../support/allowances';
 import { requireRoomFor } from '../../support/limits';
 import { fieldRefusal, Refusal } from '../../support/refusal';
 import { spendAttempt } from '../../support/throttle';
@@ -10,16 +11,13 @@ import { queueInvitation } from './invitations';
 import { readStaffMember, readTeamMember } from './read';
 import { changeTeam, grantAccess } from './team';
 
-const countInvitationMail = (context: Context, { businessId }: Member) =>
-  spendAttempt(context, { key: ['invitation-mail', businessId], attempts: 300, minutes: 60 });
-
 /** Someone who was revoked gets their old record back, with its history. */
 export async function inviteMember(
   context: Context,
   owner: Member,
   { email, ...access }: InviteMemberInput,
 ): Promise<TeamMember> {
-  await countInvitationMail(context, owner);
+  await spendAttempt(context, allowances.invitationMails(owner.businessId));
   return changeTeam(context, owner, async (transaction, now) => {
     await requireRoomFor(transaction, owner, 'members', sql`status <> 'revoked'`);
     const { id: staffId } = await transaction
@@ -55,7 +53,7 @@ export async function resendInvitation(
   owner: Member,
   staffId: string,
 ): Promise<TeamMember> {
-  await countInvitationMail(context, owner);
+  await spendAttempt(context, allowances.invitationMails(owner.businessId));
   return changeTeam(context, owner, async (transaction, now) => {
     const { status } = await readStaffMember(transaction, owner, staffId);
     if (status !== 'invited') throw new Refusal('not_invited');

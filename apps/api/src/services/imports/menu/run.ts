@@ -2,11 +2,11 @@ import type { ImportResult } from '@mohur/contract';
 import type { NotNull } from 'kysely';
 import type { Context } from '../../../context';
 import type { Database } from '../../../database/connection';
-import { takeTurn } from '../../../database/locks';
 import type { Member } from '../../../support/access';
 import { transactOnce } from '../../../support/idempotency';
 import { Refusal } from '../../../support/refusal';
 import { recordActivity } from '../../activity/record';
+import { takeMenuTurn } from '../../menu/change';
 import { listCategories } from '../../menu/read';
 import { fingerprintOf, firstNames, inRowOrder } from '../outcome';
 import { readTable, type ImportRequest } from '../table';
@@ -56,8 +56,7 @@ export async function importMenu(
 
   const request = await fingerprintOf('menu', file);
   return transactOnce(context, member, { key, request }, async (transaction) => {
-    // The turn that `changeMenu` takes.
-    await takeTurn(transaction, 'menu', member.businessId);
+    await takeMenuTurn(transaction, member);
     const plan = await makePlan(transaction);
     const now = context.clock();
     await saveMenuPlan(transaction, member, plan, now);

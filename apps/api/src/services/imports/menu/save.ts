@@ -1,9 +1,10 @@
-import { pickTranslation, type Instant, type LocalizedText } from '@mohur/contract';
+import type { Instant } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../../database/connection';
 import { toJson } from '../../../database/expressions';
 import type { Member } from '../../../support/access';
-import { changesBetween } from '../../activity/record';
+import { recordActivity } from '../../activity/record';
+import { priceChangesBetween } from '../../menu/price-changes';
 import { inBatches } from '../pacing';
 import type { StoredProduct } from './matching';
 import type { MenuPlan } from './plan';
@@ -44,38 +45,14 @@ async function updateProducts(transaction: Database, products: StoredProduct[]) 
   `.execute(transaction);
 }
 
-function priceChangesOf({ before, after }: MenuPlan['updated'][number], language: string) {
-  const wordOf = (name: LocalizedText) => pickTranslation(name, language, language);
-  const formerChoices = before.optionGroups.flatMap((group) => group.choices);
-  const ofChoices = after.optionGroups
-    .flatMap((group) => group.choices)
-    .flatMap(({ id, name, priceDifference }) => {
-      const former = formerChoices.find((choice) => choice.id === id);
-      if (!former) return [];
-      const changes = changesBetween({ price: former.priceDifference }, { price: priceDifference }, [
-        'price',
-      ]);
-      return { subject: `${wordOf(after.name)} (${wordOf(name)})`, changes };
-    });
-  const ofProduct = { subject: wordOf(after.name), changes: changesBetween(before, after, ['price']) };
-  return [ofProduct, ...ofChoices].filter(({ changes }) => changes.length > 0);
-}
-
 async function logPriceChanges(
   transaction: Database,
   member: Member,
   updated: MenuPlan['updated'],
   now: Instant,
 ) {
-  const { businessId, staffId, business } = member;
-  const entry = { businessId, staffId, action: 'price_changed', createdAt: now } as const;
-  const priceChanges = updated.flatMap((update) => priceChangesOf(update, business.defaultLanguage));
-  for (const batch of inBatches(priceChanges)) {
-    await transaction
-      .insertInto('activity')
-      .values(batch.map(({ subject, changes }) => ({ ...entry, subject, changes: toJson(changes) })))
-      .execute();
-  }
+  const entries = updated.flatMap(({ before, after }) => priceChangesBetween(member, before, after, now));
+  for (const batch of inBatches(entries)) await recordActivity(transaction, member, ...batch);
 }
 
 export async function saveMenuPlan(transaction: Database, member: Member, plan: MenuPlan, now: Instant) {

@@ -1,0 +1,3 @@
+export function download(name: string, href: string) {
+  Object.assign(document.createElement('a'), { download: name, href }).click();
+}
