@@ -3,7 +3,6 @@ import { newPassword, typedPassword } from './auth';
 import { email, requiredText } from './values';
 
 export const accountErrors = {
-  default_language_missing: { status: 422, message: 'Keep the main language among your languages.' },
   wrong_password: { status: 422, message: "That isn't your current password." },
   reset_code_invalid: {
     status: 422,

@@ -3,6 +3,10 @@ import { imageInput } from './images';
 import { contentLanguage, contentLanguages } from './languages';
 import { email, id, instant, requiredText, text, typedPhone } from './values';
 
+export const businessErrors = {
+  default_language_missing: { status: 422, message: 'Keep the main language among your languages.' },
+};
+
 export const businessSchema = z.object({
   id,
   name: z.string(),

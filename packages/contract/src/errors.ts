@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { accountErrors } from './account';
 import { authErrors } from './auth';
 import { branchErrors } from './branches';
+import { businessErrors } from './business';
 import { campaignErrors } from './campaigns';
 import { cardErrors } from './cards';
 import { customerErrors } from './customers';
@@ -12,14 +13,16 @@ import { importErrors } from './imports';
 import { limitErrors } from './limits';
 import { menuErrors } from './menu';
 import { moneyErrors } from './money';
+import { orderingErrors } from './ordering';
 import { orderErrors } from './orders';
 import { programErrors } from './programs';
 import { reservationErrors } from './reservations';
+import { resourceErrors } from './resources';
 import { rewardErrors } from './rewards';
 import { stampErrors } from './stamps';
 import { teamErrors } from './team';
 
-export const commonErrors = {
+const commonErrors = {
   unreadable_request: { status: 422, message: "The request couldn't be read." },
   forbidden: { status: 403, message: "Your role doesn't allow this." },
   not_found: { status: 404, message: "We couldn't find that. It may have been removed." },
@@ -38,6 +41,7 @@ export const apiErrors = {
   ...accountErrors,
   ...authErrors,
   ...branchErrors,
+  ...businessErrors,
   ...campaignErrors,
   ...cardErrors,
   ...customerErrors,
@@ -49,8 +53,10 @@ export const apiErrors = {
   ...menuErrors,
   ...moneyErrors,
   ...orderErrors,
+  ...orderingErrors,
   ...programErrors,
   ...reservationErrors,
+  ...resourceErrors,
   ...rewardErrors,
   ...stampErrors,
   ...teamErrors,

@@ -20,7 +20,7 @@ export const groupRule = z.object({
 });
 export type GroupRule = z.infer<typeof groupRule>;
 
-export const conditionsOf = (rule: GroupRule): GroupRule =>
+const conditionsOf = (rule: GroupRule): GroupRule =>
   Object.fromEntries(Object.entries(rule).filter(([, value]) => value));
 
 export const groupRuleQuery = z.object({

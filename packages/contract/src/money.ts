@@ -20,7 +20,7 @@ function withoutGrouping(typed: string): string {
   return compact;
 }
 
-export type ParsedPrice = { amount: number } | { problem: 'price_invalid' | `price_decimals:${number}` };
+type ParsedPrice = { amount: number } | { problem: 'price_invalid' | `price_decimals:${number}` };
 
 /** Reads `4,50` or `4.50` as minor units, by its digits and never through a float. */
 export function parsePrice(typed: string, currency: string): ParsedPrice {

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { instant } from './values';
 
+export const orderingErrors = {
+  ordering_off: { status: 409, message: "This branch doesn't take online orders." },
+  ordering_paused: { status: 409, message: 'This branch has paused online orders.' },
+  ordering_closed: { status: 409, message: 'This branch is closed right now.' },
+};
+
 export const orderingPauses = ['20_minutes', '60_minutes', 'rest_of_day'] as const;
 export type OrderingPause = (typeof orderingPauses)[number];
 

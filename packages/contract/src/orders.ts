@@ -15,9 +15,6 @@ export const orderErrors = {
     message: 'Someone else has just changed this order. Check it and try again.',
   },
   order_customer_fixed: { status: 409, message: 'An online order stays with the customer who placed it.' },
-  ordering_off: { status: 409, message: "This branch doesn't take online orders." },
-  ordering_paused: { status: 409, message: 'This branch has paused online orders.' },
-  ordering_closed: { status: 409, message: 'This branch is closed right now.' },
 };
 
 export const orderStatuses = ['new', 'in_progress', 'ready', 'done', 'cancelled'] as const;

@@ -22,11 +22,6 @@ export const reservationErrors = {
     status: 422,
     message: "That time doesn't exist at this branch: the clocks go forward that night.",
   },
-  resource_label_taken: { status: 409, message: 'This branch already has one with that name.' },
-  too_many_resources: {
-    status: 409,
-    message: 'A branch can have up to {{most}} tables, rooms and services.',
-  },
 };
 
 export const reservationStatuses = [

@@ -2,6 +2,14 @@ import { z } from 'zod';
 import { pageQuery } from './paging';
 import { id, requiredText } from './values';
 
+export const resourceErrors = {
+  resource_label_taken: { status: 409, message: 'This branch already has one with that name.' },
+  too_many_resources: {
+    status: 409,
+    message: 'A branch can have up to {{most}} tables, rooms and services.',
+  },
+};
+
 export const resourceTypes = ['table', 'room', 'service'] as const;
 export type ResourceType = (typeof resourceTypes)[number];
 

@@ -19,7 +19,7 @@ export type MemberAccess = z.infer<typeof accessFields>;
 export const hasSomewhereToWork = ({ role, branchIds }: MemberAccess) =>
   role === 'owner' || branchIds.length > 0;
 
-export const memberAccess = accessFields.refine(hasSomewhereToWork, {
+const memberAccess = accessFields.refine(hasSomewhereToWork, {
   path: ['branchIds'],
   error: 'too_few:1',
 });

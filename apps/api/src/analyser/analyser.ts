@@ -8,18 +8,15 @@ export interface Comment {
   rating: number | null;
 }
 
-export interface Analyser {
+/** A language model that the operator hosts. */
+export interface FeedbackModel {
+  name: string;
+  /** Milliseconds for one whole analysis. */
+  timeLimit: number;
   /** The most comments that it can read before the app stops waiting. */
   mostComments: number;
   /** The opinions in each comment, in the order of the comments. */
   label(comments: Comment[], signal: AbortSignal): Promise<Opinion[][]>;
-}
-
-/** A language model that the operator hosts. */
-export interface FeedbackModel extends Analyser {
-  name: string;
-  /** Milliseconds for one whole analysis. */
-  timeLimit: number;
   writeSummary(facts: string, language: string, signal: AbortSignal): Promise<string>;
 }
 

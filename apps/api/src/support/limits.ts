@@ -1,4 +1,4 @@
-import { businessLimits } from '@mohur/contract';
+import { businessLimits, menuLimits, mostBranches } from '@mohur/contract';
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../database/connection';
 import { takeTurn } from '../database/locks';
@@ -6,14 +6,18 @@ import type { Tables } from '../database/tables';
 import type { Actor } from './access';
 import { Refusal } from './refusal';
 
-type LimitedKind = keyof typeof businessLimits;
+const limits = { ...businessLimits, branches: mostBranches, products: menuLimits.products };
+
+type LimitedKind = keyof typeof limits;
 
 const tables: Record<LimitedKind, keyof Tables> = {
+  branches: 'branches',
   campaigns: 'campaigns',
   forms: 'forms',
   groups: 'customerGroups',
   images: 'images',
   members: 'staff',
+  products: 'products',
   programs: 'programs',
 };
 
@@ -29,6 +33,6 @@ export async function requireRoomFor(
     select count(*) from ${sql.table(tables[kind])} where business_id = ${businessId} and ${takesAPlace}
   )`;
   const { taken } = await transaction.selectNoFrom(count.as('taken')).executeTakeFirstOrThrow();
-  const limit = businessLimits[kind];
+  const limit = limits[kind];
   if (taken >= limit) throw new Refusal(`too_many_${kind}`, { details: { limit } });
 }

@@ -1,24 +1,11 @@
-import { mostBranches, type Branch, type BranchFields, type CreateBranchInput } from '@mohur/contract';
+import type { Branch, BranchFields, CreateBranchInput } from '@mohur/contract';
 import type { Context } from '../../context';
-import type { Database } from '../../database/connection';
 import { toJson } from '../../database/expressions';
-import { takeTurn } from '../../database/locks';
 import { requireBranch, type Member } from '../../support/access';
-import { Refusal } from '../../support/refusal';
+import { requireRoomFor } from '../../support/limits';
 import { changesBetween, recordActivity, recordChanges, unquotedChangesBetween } from '../activity/record';
 import { presentBranch } from './read';
 import { requireTimeZone } from './time-zones';
-
-async function requireRoomForBranch(transaction: Database, businessId: string) {
-  await takeTurn(transaction, 'branches', businessId);
-  const branches = await transaction
-    .selectFrom('branches')
-    .select('id')
-    .where('businessId', '=', businessId)
-    .execute();
-  if (branches.length >= mostBranches)
-    throw new Refusal('too_many_branches', { details: { limit: mostBranches } });
-}
 
 export async function createBranch(
   context: Context,
@@ -27,7 +14,7 @@ export async function createBranch(
 ): Promise<Branch> {
   await requireTimeZone(context, fields.timezone);
   return context.database.transaction().execute(async (transaction) => {
-    await requireRoomForBranch(transaction, member.businessId);
+    await requireRoomFor(transaction, member, 'branches');
     const now = context.clock();
     const branch = await transaction
       .insertInto('branches')
@@ -38,6 +25,11 @@ export async function createBranch(
     return presentBranch(branch, now);
   });
 }
+
+const changesToLog = (before: BranchFields, after: BranchFields) => [
+  ...changesBetween(before, after, ['name', 'address', 'timezone', 'active']),
+  ...unquotedChangesBetween(before, after, ['hours', 'openingNote']),
+];
 
 export async function updateBranch(
   context: Context,
@@ -63,14 +55,10 @@ export async function updateBranch(
       .executeTakeFirstOrThrow();
 
     const now = context.clock();
-    const changes = [
-      ...changesBetween(before, after, ['name', 'address', 'timezone', 'active']),
-      ...unquotedChangesBetween(before, after, ['hours', 'openingNote']),
-    ];
     await recordChanges(transaction, member, {
       action: 'branch_changed',
       subject: after.name,
-      changes,
+      changes: changesToLog(before, after),
       at: now,
     });
     return presentBranch(after, now);

@@ -15,7 +15,7 @@ function languagesAfter(before: Business, input: UpdateBusinessInput) {
   return [...new Set([defaultLanguage, ...(languages ?? before.languages)])];
 }
 
-const profileChanges = (before: Business, after: Business) => [
+const changesToLog = (before: Business, after: Business) => [
   ...changesBetween(before, after, ['name', 'phone', 'email', 'website', 'defaultLanguage']),
   ...unquotedChangesBetween(before, after, ['logoUrl', 'coverUrl', 'categories', 'languages']),
 ];
@@ -53,7 +53,7 @@ export function updateBusiness(
     await recordChanges(transaction, member, {
       action: 'business_changed',
       subject: after.name,
-      changes: profileChanges(before, after),
+      changes: changesToLog(before, after),
       at: context.clock(),
     });
     return after;

@@ -19,7 +19,7 @@ import { isInAudience, type CampaignAudience } from './audience';
 import { campaignBeginning, campaignBranchIds, campaignGroup, isActiveAt, isAtAnyOf } from './read';
 
 /** Where and when someone is being served. */
-export interface Occasion {
+interface Occasion {
   branch: BranchSummary;
   now: Instant;
 }

@@ -10,7 +10,7 @@ const delimiters = [',', ';', '\t', '|'];
 const sample = { bytes: 64 * 1024, rows: 30 };
 const mostColumns = 500;
 
-export interface Layout {
+interface Layout {
   delimiter: string;
   headingRow: number;
   headings: string[];

@@ -1,15 +1,11 @@
-import {
-  menuLimits,
-  type CreateProductInput,
-  type Instant,
-  type Product,
-  type UpdateProductInput,
-} from '@mohur/contract';
+import type { CreateProductInput, Instant, Product, UpdateProductInput } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, toJson } from '../../database/expressions';
 import { requireEveryBranch, type Member } from '../../support/access';
-import { invalidField, Refusal } from '../../support/refusal';
+import { requireRoomFor } from '../../support/limits';
+import { invalidField } from '../../support/refusal';
 import { recordActivity } from '../activity/record';
 import { imageIdOf } from '../images/references';
 import { changeMenu } from './change';
@@ -23,15 +19,17 @@ async function checkReferences(transaction: Database, member: Member, input: Upd
   if (input.categoryId) await readCategory(transaction, member, input.categoryId);
 }
 
-async function requireRoomForProduct(transaction: Database, member: Member) {
-  const { products } = await transaction
-    .selectFrom('products')
-    .select(({ fn }) => fn.countAll<number>().as('products'))
-    .where('businessId', '=', member.businessId)
-    .where('deletedAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  if (products >= menuLimits.products)
-    throw new Refusal('too_many_products', { details: { limit: menuLimits.products } });
+async function toColumns(transaction: Database, member: Member, fields: CreateProductInput) {
+  const { categoryId, name, description, price, available, optionGroups = [] } = fields;
+  return {
+    categoryId,
+    name,
+    description,
+    price,
+    available,
+    imageId: await imageIdOf(transaction, member, 'imageUrl', fields.imageUrl),
+    optionGroups: toJson(settleOptions(price, optionGroups)),
+  };
 }
 
 /** A branch that stays keeps its row, and with it "sold out today". */
@@ -51,22 +49,12 @@ async function assignBranches(transaction: Database, member: Member, productId: 
 export function createProduct(context: Context, member: Member, input: CreateProductInput): Promise<Product> {
   return changeMenu(context, member, async (transaction) => {
     await checkReferences(transaction, member, input);
-    await requireRoomForProduct(transaction, member);
+    await requireRoomFor(transaction, member, 'products', sql`deleted_at is null`);
 
-    const { categoryId, name, description, price, available, optionGroups = [] } = input;
+    const columns = await toColumns(transaction, member, input);
     const { id } = await transaction
       .insertInto('products')
-      .values({
-        businessId: member.businessId,
-        categoryId,
-        name,
-        description,
-        price,
-        available,
-        imageId: await imageIdOf(transaction, member, 'imageUrl', input.imageUrl),
-        optionGroups: toJson(settleOptions(price, optionGroups)),
-        createdAt: context.clock(),
-      })
+      .values({ ...columns, businessId: member.businessId, createdAt: context.clock() })
       .returning('id')
       .executeTakeFirstOrThrow();
     await assignBranches(transaction, member, id, input.branchIds);
@@ -85,20 +73,8 @@ export function updateProduct(
     requireEveryBranch(member, before.branchIds);
     await checkReferences(transaction, member, input);
 
-    const { categoryId, name, description, price, available, optionGroups } = { ...before, ...input };
-    await transaction
-      .updateTable('products')
-      .set({
-        categoryId,
-        name,
-        description,
-        price,
-        available,
-        imageId: await imageIdOf(transaction, member, 'imageUrl', input.imageUrl),
-        optionGroups: toJson(settleOptions(price, optionGroups)),
-      })
-      .where('id', '=', productId)
-      .execute();
+    const columns = await toColumns(transaction, member, { ...before, ...input });
+    await transaction.updateTable('products').set(columns).where('id', '=', productId).execute();
     if (input.branchIds) await assignBranches(transaction, member, productId, input.branchIds);
 
     const after = await readProduct(context, member, productId, transaction);

@@ -48,6 +48,12 @@ export function createProgram(
   });
 }
 
+const changesToLog = (member: Member, before: Program, after: Program) => [
+  ...changesBetween(before, after, ['name', 'stampsRequired', 'rewardText', 'rewardValidityDays', 'status']),
+  ...unquotedChangesBetween(before, after, ['terms']),
+  ...branchChangesBetween(member, before.branchIds, after.branchIds),
+];
+
 export function updateProgram(
   context: Context,
   member: Member,
@@ -61,6 +67,7 @@ export function updateProgram(
 
     await transaction
       .updateTable('programs')
+      // An update must set something, even when only the branches change.
       .set({ name: before.name, ...fields })
       .where('id', '=', programId)
       .execute();
@@ -69,21 +76,10 @@ export function updateProgram(
     const after = await readProgram(transaction, member, programId);
     if (after.stampsRequired < before.stampsRequired) await settleCards(transaction, after, now);
 
-    const changes = [
-      ...changesBetween(before, after, [
-        'name',
-        'stampsRequired',
-        'rewardText',
-        'rewardValidityDays',
-        'status',
-      ]),
-      ...unquotedChangesBetween(before, after, ['terms']),
-      ...branchChangesBetween(member, before.branchIds, after.branchIds),
-    ];
     await recordChanges(transaction, member, {
       action: 'program_changed',
       subject: after.name,
-      changes,
+      changes: changesToLog(member, before, after),
       at: now,
     });
     return after;

@@ -4,7 +4,7 @@ import { isoInstant } from '../../database/expressions';
 import type { Operand, SpanOperand } from '../../database/operands';
 
 /** What every count of reservations means: it starts in the span and wasn't declined or cancelled. */
-export const isCountedIn = ({ from, until }: SpanOperand) =>
+const isCountedIn = ({ from, until }: SpanOperand) =>
   sql<boolean>`(start_at >= ${from} and start_at < ${until} and status <> all(${calledOffStatuses}))`;
 
 export const countReservations = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(

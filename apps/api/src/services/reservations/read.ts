@@ -40,7 +40,7 @@ export function selectReservations(database: Database, actor: Actor) {
     .where('businessId', '=', actor.businessId);
 }
 
-export type ReservationRow = InferResult<ReturnType<typeof selectReservations>>[number];
+type ReservationRow = InferResult<ReturnType<typeof selectReservations>>[number];
 
 export function presentReservation(actor: Actor, row: ReservationRow, now: Instant): Reservation {
   const { businessId, searchText, labelKey, startAt, endAt, ...shown } = row;
