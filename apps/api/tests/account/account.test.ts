@@ -49,13 +49,20 @@ describe('changing the password', () => {
     expect((await logIn(staff.email, password)).status).toBe(401);
   });
 
-  it('ends the other sign-ins and keeps this one', async () => {
+  it('ends the other sign-ins', async () => {
     const { staff } = await createCafe();
     const otherPhone = createClient((await bodyOf(logIn(staff.email, password))).accessToken);
 
     await changePassword(staff);
 
     expect((await otherPhone.get('/me')).status).toBe(401);
+  });
+
+  it('keeps this sign-in', async () => {
+    const { staff } = await createCafe();
+
+    await changePassword(staff);
+
     expect((await staff.get('/me')).status).toBe(200);
   });
 

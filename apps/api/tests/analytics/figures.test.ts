@@ -45,14 +45,22 @@ describe('loyalty', () => {
     expect(await totalsOf(cafe)).toMatchObject({ stamps: 0, completedCards: 0 });
   });
 
-  it('counts a card where it was filled, and its reward where it was redeemed', async () => {
+  it('counts a card where it was filled', async () => {
+    const cafe = await createCafe();
+    await runProgramAtBothBranches(cafe);
+    const card = await createCard(cafe, { stamps: 4 });
+    await bodyOf(stamp(cafe, card, { by: cafe.owner, at: cafe.otherBranch }));
+
+    expect(await byBranch(cafe, 'completedCards')).toEqual([0, 1]);
+  });
+
+  it('counts a reward where it was redeemed', async () => {
     const cafe = await createCafe();
     await runProgramAtBothBranches(cafe);
     const card = await createCard(cafe, { stamps: 4 });
     const { issuedRewards } = await bodyOf(stamp(cafe, card, { by: cafe.owner, at: cafe.otherBranch }));
     await bodyOf(redeem(cafe, issuedRewards[0]));
 
-    expect(await byBranch(cafe, 'completedCards')).toEqual([0, 1]);
     expect(await byBranch(cafe, 'redemptions')).toEqual([1, 0]);
   });
 

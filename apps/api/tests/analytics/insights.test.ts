@@ -32,16 +32,17 @@ async function dropRating(cafe, responsesAWeek = 5) {
   await addResponses(cafe, form, Array(responsesAWeek).fill({ rating: 4 }));
 }
 
-async function slowBranch(cafe) {
+async function slowBranch(cafe, lastWeek = 100, thisWeek = 60) {
   const card = await createCard(cafe);
-  await recordPastStamp(cafe, card, addTime(clock.now, { days: -10 }), { count: 100 });
-  await recordPastStamp(cafe, card, clock.now, { count: 60 });
+  await recordPastStamp(cafe, card, addTime(clock.now, { days: -10 }), { count: lastWeek });
+  await recordPastStamp(cafe, card, clock.now, { count: thisWeek });
 }
 
-async function missReservations(cafe) {
-  const booked = await times(3, (index) => createReservation(cafe, { resourceLabel: `T${index}` }));
+async function missReservations(cafe, missed = 3, total = 3) {
+  const booked = await times(total, (index) => createReservation(cafe, { resourceLabel: `T${index}` }));
   clock.advance({ hours: 7 });
-  for (const reservation of booked) await bodyOf(moveReservation(cafe, reservation, 'no_show'));
+  for (const [index, reservation] of booked.entries())
+    await bodyOf(moveReservation(cafe, reservation, index < missed ? 'no_show' : 'checked_in'));
 }
 
 it('counts the customers who have stayed away for 30 days', async () => {
@@ -97,11 +98,33 @@ it('names a branch that has slowed', async () => {
   ]);
 });
 
+it.each([
+  [50, 40, 1],
+  [50, 41, 0],
+  [49, 1, 0],
+])('answers a fall from %i stamps to %i with %i insights', async (lastWeek, thisWeek, count) => {
+  const cafe = await createCafe();
+  await slowBranch(cafe, lastWeek, thisWeek);
+
+  expect(await insightsOf(cafe)).toHaveLength(count);
+});
+
 it('notices frequent no-shows', async () => {
   const cafe = await createCafe();
   await missReservations(cafe);
 
   expect(await insightsOf(cafe)).toEqual([{ kind: 'frequentNoShows', rate: 1 }]);
+});
+
+it.each([
+  [3, 20, 1],
+  [3, 21, 0],
+  [2, 2, 0],
+])('answers %i no-shows in %i reservations with %i insights', async (missed, total, count) => {
+  const cafe = await createCafe();
+  await missReservations(cafe, missed, total);
+
+  expect(await insightsOf(cafe)).toHaveLength(count);
 });
 
 it('counts the rewards that expire within a week', async () => {

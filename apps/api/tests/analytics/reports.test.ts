@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { csv, readCards, sendCustomers } from '../imports/support';
 import {
   advanceOrder,
   bodyOf,
@@ -6,6 +7,7 @@ import {
   createCafe,
   createCafeWithMenu,
   createCard,
+  createDiscount,
   createOrder,
   createProduct,
   createProgram,
@@ -15,6 +17,7 @@ import {
   redeem,
   runProgramAtBothBranches,
   stamp,
+  times,
 } from '../support';
 
 describe('customers', () => {
@@ -38,6 +41,16 @@ describe('customers', () => {
     await bodyOf(stamp(cafe, await createCard(cafe)));
 
     expect((await reportFor(cafe.owner)).returning.total).toBe(0);
+  });
+
+  it('counts an imported customer as returning from their first stamp', async () => {
+    const cafe = await createCafe();
+    await bodyOf(sendCustomers(cafe, csv('Name,Phone', 'Aysel Quliyeva,+994552000001')));
+    const [card] = await readCards(cafe);
+
+    await bodyOf(stamp(cafe, card));
+
+    expect((await reportFor(cafe.owner)).returning.total).toBe(1);
   });
 
   it('calls a customer at risk after 14 days away, and inactive after 30', async () => {
@@ -93,6 +106,27 @@ describe('sales', () => {
       { name: { en: 'Tea' }, quantity: 3, revenue: 600 },
       { name: { en: 'Latte' }, quantity: 2, revenue: 900 },
     ]);
+  });
+
+  it('lists only the ten best sellers', async () => {
+    const cafe = await createCafeWithMenu();
+    const menu = await times(11, () => createProduct(cafe));
+    const items = menu.map((product, index) => ({ productId: product.id, qty: index + 1 }));
+    await advanceOrder(cafe, await createOrder(cafe, { items }));
+
+    const { products } = await readAnalytics(cafe.owner, {}, '/sales');
+
+    expect(products.map(({ quantity }) => quantity)).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
+  });
+
+  it("gives a best seller's amount before any discount", async () => {
+    const cafe = await createCafeWithMenu();
+    await createDiscount(cafe, { percentOff: 20 });
+    const order = await advanceOrder(cafe, await createOrder(cafe));
+
+    const { products } = await readAnalytics(cafe.owner, {}, '/sales');
+
+    expect([order.total, products[0].revenue]).toEqual([720, 900]);
   });
 });
 

@@ -60,6 +60,16 @@ it('refuses a code after seven days', async () => {
   expect((await accept(code)).body.code).toBe('invitation_invalid');
 });
 
+it('lets a first owner whose invitation has expired get another through "Forgot password"', async () => {
+  const { email } = await inviteOwner();
+  clock.advance({ days: 7 });
+
+  await visitor.post('/auth/forgot-password', { email });
+  await runQueuedJobs();
+
+  expect((await accept(await waitForMailedCode(email))).status).toBe(200);
+});
+
 it("writes the invitation in the business's language", async () => {
   const { email } = await inviteOwner({ defaultLanguage: 'az', name: 'Nar' });
 

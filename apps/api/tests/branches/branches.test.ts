@@ -68,15 +68,22 @@ it('lists time zones with their present offsets', async () => {
   expect(body.zones).toContainEqual({ id: 'Asia/Baku', offset: '+04:00' });
 });
 
-it('stops new stamps at a deactivated branch and keeps the old ones', async () => {
+it('stops new stamps at a deactivated branch', async () => {
   const cafe = await createCafe();
   const card = await createCard(cafe);
-  await stamp(cafe, card);
-  clock.advance({ minutes: 1 });
 
   await cafe.owner.patch(`/branches/${cafe.branch.id}`, { active: false });
 
   expect((await stamp(cafe, card)).body.code).toBe('branch_inactive');
+});
+
+it("keeps a deactivated branch's stamps", async () => {
+  const cafe = await createCafe();
+  const card = await createCard(cafe);
+  await stamp(cafe, card);
+
+  await cafe.owner.patch(`/branches/${cafe.branch.id}`, { active: false });
+
   expect((await readCard(cafe, card)).stamps).toBe(1);
 });
 

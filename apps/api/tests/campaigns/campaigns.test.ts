@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  bodyOf,
   campaignInput,
   changeCampaign,
   clock,
@@ -12,6 +13,7 @@ import {
   createImage,
   createRecipient,
   createSharedCampaign,
+  pushCampaign,
   readCampaign,
   times,
 } from '../support';
@@ -53,13 +55,18 @@ describe('its status', () => {
     expect((await changeCampaign(cafe, campaign, { status: 'active' })).body.code).toBe('campaign_ended');
   });
 
-  it('goes back to draft only before the start', async () => {
+  it('goes back to draft before the start', async () => {
     const cafe = await createCafe();
-    const unpublish = async (fields) =>
-      changeCampaign(cafe, await createCampaign(cafe, fields), { status: 'draft' });
+    const campaign = await createCampaign(cafe, nextWeek);
 
-    expect((await unpublish(nextWeek)).body.status).toBe('draft');
-    expect((await unpublish({})).body.code).toBe('campaign_seen');
+    expect((await changeCampaign(cafe, campaign, { status: 'draft' })).body.status).toBe('draft');
+  });
+
+  it("doesn't go back to draft after the start", async () => {
+    const cafe = await createCafe();
+    const campaign = await createCampaign(cafe);
+
+    expect((await changeCampaign(cafe, campaign, { status: 'draft' })).body.code).toBe('campaign_seen');
   });
 });
 
@@ -115,6 +122,17 @@ describe('saving', () => {
     expect(body.code).toBe('campaign_started');
   });
 
+  it.each([
+    ['type', 'bonus'],
+    ['startAt', '2021-01-01T00:00:00Z'],
+  ])("doesn't change the %s of a campaign that has started", async (field, value) => {
+    const cafe = await createCafe();
+
+    const { body } = await changeCampaign(cafe, await createCampaign(cafe), { [field]: value });
+
+    expect(body.fields).toEqual({ [field]: 'campaign_started' });
+  });
+
   it('goes through while its group is being changed', async () => {
     const cafe = await createCafe();
 
@@ -146,6 +164,29 @@ it.each([
   const campaign = await createCampaign(cafe, { status });
 
   expect((await cafe.manager.delete(`/campaigns/${campaign.id}`)).status).toBe(answer);
+});
+
+describe('once pushed, even before its start,', () => {
+  async function pushEarly(cafe) {
+    await createRecipient(cafe);
+    const campaign = await createCampaign(cafe, nextWeek);
+    await bodyOf(pushCampaign(cafe, campaign));
+    return campaign;
+  }
+
+  it("can't be deleted", async () => {
+    const cafe = await createCafe();
+    const campaign = await pushEarly(cafe);
+
+    expect((await cafe.owner.delete(`/campaigns/${campaign.id}`)).body.code).toBe('campaign_seen');
+  });
+
+  it("can't become a draft", async () => {
+    const cafe = await createCafe();
+    const campaign = await pushEarly(cafe);
+
+    expect((await changeCampaign(cafe, campaign, { status: 'draft' })).body.code).toBe('campaign_seen');
+  });
 });
 
 describe('access', () => {

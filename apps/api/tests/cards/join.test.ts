@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createCafe, createCard, createProgram, joinInput, times } from '../support';
+import { createAppCustomer, createCafe, createCard, createProgram, joinInput, times } from '../support';
 
 it('gives a new card a QR payload with a ten-character token', async () => {
   const card = await createCard(await createCafe());
@@ -34,6 +34,27 @@ it('keeps one customer across programmes', async () => {
 
   expect(second.customerId).toBe(first.customerId);
 });
+
+it.each(['draft', 'archived'])('opens no card at the counter while its programme is %s', async (status) => {
+  const cafe = await createCafe({ status });
+
+  expect((await cafe.staff.post('/cards', joinInput(cafe))).body.code).toBe('program_not_active');
+});
+
+it.each(['draft', 'archived'])(
+  'opens no card from the customer app while its programme is %s',
+  async (status) => {
+    const cafe = await createCafe({ status });
+    const customer = await createAppCustomer(cafe);
+
+    const { body } = await cafe.platform.post('/cards', {
+      customerId: customer.id,
+      programId: cafe.program.id,
+    });
+
+    expect(body.code).toBe('program_not_active');
+  },
+);
 
 it('refuses a number that is a digit short', async () => {
   const cafe = await createCafe();

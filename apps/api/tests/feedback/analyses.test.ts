@@ -106,6 +106,11 @@ it("analyses only a manager's branches", async () => {
   await addResponses(cafe, form, fiveResponses, { at: cafe.otherBranch });
 
   expect((await analyse({}, cafe.manager)).body).toMatchObject({ responseCount: 5, readCount: 3 });
+});
+
+it("doesn't let a manager analyse another branch", async () => {
+  await addResponses(cafe, form, fiveResponses, { at: cafe.otherBranch });
+
   expect((await analyse({ branchId: cafe.otherBranch.id }, cafe.manager)).status).toBe(403);
 });
 

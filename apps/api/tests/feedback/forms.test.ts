@@ -99,11 +99,17 @@ it('saves edits that arrive at the same moment one after another', async () => {
   expect(countStatus(edits, 200)).toBe(5);
 });
 
-it('lets a manager read forms but not change them', async () => {
+it('lets a manager read forms', async () => {
   const cafe = await createCafe();
   const form = await createForm(cafe);
 
   expect((await cafe.manager.get('/forms')).body.items).toEqual([form]);
+});
+
+it("doesn't let a manager write forms", async () => {
+  const cafe = await createCafe();
+  const form = await createForm(cafe);
+
   expect((await cafe.manager.post('/forms', formInput())).status).toBe(403);
   expect((await cafe.manager.patch(`/forms/${form.id}`, { active: false })).status).toBe(403);
   expect((await cafe.manager.delete(`/forms/${form.id}`)).status).toBe(403);

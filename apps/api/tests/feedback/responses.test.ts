@@ -116,6 +116,9 @@ describe('the inbox', () => {
 
     expect(await inbox({}, cafe.manager)).toEqual(own);
     expect(await summary({}, cafe.manager)).toMatchObject({ count: 1, averageRating: 5 });
+  });
+
+  it('refuses a manager who asks for another branch', async () => {
     expect((await cafe.manager.get('/responses', { branchId: cafe.otherBranch.id })).status).toBe(403);
   });
 

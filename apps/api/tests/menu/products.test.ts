@@ -144,12 +144,18 @@ describe('roles', () => {
 });
 
 describe('sold out today', () => {
-  it('is set by a manager at their own branch only, even on a shared product', async () => {
+  it('is set by a manager at their own branch, even on a shared product', async () => {
+    const cafe = await createCafe();
+    const product = await createSharedProduct(cafe);
+
+    expect((await markSoldOut(cafe, product)).body.soldOutBranchIds).toEqual([cafe.branch.id]);
+  });
+
+  it("can't be set by a manager at another branch", async () => {
     const cafe = await createCafe();
     const product = await createSharedProduct(cafe);
 
     expect((await markSoldOut(cafe, product, { at: cafe.otherBranch })).status).toBe(403);
-    expect((await markSoldOut(cafe, product)).body.soldOutBranchIds).toEqual([cafe.branch.id]);
   });
 
   it("ends at the branch's midnight", async () => {

@@ -32,11 +32,17 @@ it('promises an online order after the preparation time', async () => {
   });
 });
 
-it('takes only on-site orders while online ordering is off', async () => {
+it('refuses online orders while online ordering is off', async () => {
   const cafe = await createCafeWithMenu();
   await changeOrdering(cafe, { enabled: false });
 
   expect((await orderOnline(cafe)).body.code).toBe('ordering_off');
+});
+
+it('takes on-site orders while online ordering is off', async () => {
+  const cafe = await createCafeWithMenu();
+  await changeOrdering(cafe, { enabled: false });
+
   expect((await createOrder(cafe)).status).toBe('new');
 });
 
@@ -97,7 +103,7 @@ it("lets neither staff nor another branch's manager change online ordering", asy
   expect((await turnOff(cafe.manager, cafe.otherBranch)).status).toBe(403);
 });
 
-it("lets the customer app follow its customer's order, without the staff's names", async () => {
+it("lets the customer app follow its customer's order", async () => {
   const cafe = await createCafeWithMenu();
   const order = await createOnlineOrder(cafe);
   await createOnlineOrder(cafe);
@@ -106,6 +112,15 @@ it("lets the customer app follow its customer's order, without the staff's names
   const { items } = await bodyOf(cafe.platform.get(`/customers/${order.customerId}/orders`));
 
   expect(items).toMatchObject([{ id: order.id, status: 'in_progress' }]);
+});
+
+it("keeps the staff's names from the customer app", async () => {
+  const cafe = await createCafeWithMenu();
+  const order = await createOnlineOrder(cafe);
+  await moveOrder(cafe, order, 'in_progress');
+
+  const { items } = await bodyOf(cafe.platform.get(`/customers/${order.customerId}/orders`));
+
   expect(JSON.stringify(items)).not.toContain('Test staff');
 });
 

@@ -91,17 +91,27 @@ it('totals the most lines at the highest price and quantity exactly', async () =
   expect(order.total).toBe(99_900_000_000_000);
 });
 
-it("refuses another business's product or customer", async () => {
+it("refuses another business's product", async () => {
   const [cafe, rival] = await times(2, () => createCafeWithMenu());
 
   expect((await place(cafe, { items: [{ productId: rival.latte.id, qty: 1 }] })).status).toBe(404);
+});
+
+it("refuses another business's customer", async () => {
+  const [cafe, rival] = await times(2, () => createCafeWithMenu());
+
   expect((await place(cafe, { customerId: (await createAppCustomer(rival)).id })).status).toBe(404);
 });
 
-it("refuses a branch or a customer that isn't the member's", async () => {
+it("refuses a branch that isn't the member's", async () => {
   const cafe = await createCafeWithMenu();
 
   expect((await place(cafe, { branchId: cafe.otherBranch.id })).status).toBe(403);
+});
+
+it("refuses a customer who isn't the member's", async () => {
+  const cafe = await createCafeWithMenu();
+
   expect((await place(cafe, { customerId: (await createAppCustomer(cafe)).id })).status).toBe(403);
 });
 

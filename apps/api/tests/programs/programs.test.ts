@@ -23,6 +23,12 @@ it.each([
   expect(response).toMatchObject({ status: 422, body: { fields } });
 });
 
+it('is a draft when saved without a status', async () => {
+  const program = await createProgram(await createCafe(), { status: undefined });
+
+  expect(program.status).toBe('draft');
+});
+
 it('leaves the other fields alone when one is changed', async () => {
   const cafe = await createCafe({ terms: 'One a day' });
 

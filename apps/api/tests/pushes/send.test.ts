@@ -5,8 +5,10 @@ import {
   countStatus,
   createAppCustomer,
   createCafe,
+  createCafeWithMenu,
   createCampaign,
   createGroup,
+  createOnlineOrder,
   createProgram,
   createRecipient,
   createSharedCampaign,
@@ -33,7 +35,7 @@ async function prepareCampaign(overrides = {}) {
 const createRecipientElsewhere = async (cafe) =>
   createRecipient(cafe, { program: await createProgram(cafe, { branchIds: [cafe.otherBranch.id] }) });
 
-it('logs a delivery for each customer of the group and marks the campaign', async () => {
+it('logs a delivery for each customer of the group', async () => {
   const cafe = await createCafe();
   const [, ...members] = await times(4, () => createRecipient(cafe));
   const customerIds = members.map(({ id }) => id).sort();
@@ -43,6 +45,13 @@ it('logs a delivery for each customer of the group and marks the campaign', asyn
 
   expect(body).toEqual({ deliveries: 3 });
   expect((await readDeliveries(cafe, campaign)).map(({ customerId }) => customerId)).toEqual(customerIds);
+});
+
+it('marks the campaign as pushed', async () => {
+  const { cafe, campaign } = await prepareCampaign();
+
+  await pushCampaign(cafe, campaign);
+
   expect((await readCampaign(cafe, campaign)).pushSentAt).toBe(clock.now);
 });
 
@@ -173,6 +182,19 @@ it('counts those it reached who came within seven days', async () => {
   }
 
   expect(await readCampaignResults(cafe, campaign)).toMatchObject({ deliveries: { sent: 2 }, visited: 1 });
+});
+
+it('counts someone who ordered after the push as having come', async () => {
+  const cafe = await createCafeWithMenu();
+  const recipient = await createRecipient(cafe);
+  const campaign = await createCampaign(cafe);
+  await pushCampaign(cafe, campaign);
+  await runQueuedJobs();
+
+  clock.advance({ days: 1 });
+  await createOnlineOrder(cafe, { customerId: recipient.id });
+
+  expect((await readCampaignResults(cafe, campaign)).visited).toBe(1);
 });
 
 describe('is refused, and leaves the campaign as it was,', () => {

@@ -47,7 +47,7 @@ it.each(['rashad', '050 123'])('finds a guest by "%s"', async (search) => {
   expect((await read(cafe, '/reservations', { search })).items).toEqual([wanted]);
 });
 
-it('lists and counts the requests of any date', async () => {
+it('lists the requests of any date', async () => {
   const cafe = await createCafe();
   await createReservation(cafe);
   const request = await createReservation(cafe, {
@@ -56,6 +56,16 @@ it('lists and counts the requests of any date', async () => {
   });
 
   expect((await read(cafe, '/reservations/requests')).items).toEqual([request]);
+});
+
+it('counts the requests of any date as waiting', async () => {
+  const cafe = await createCafe();
+  await createReservation(cafe);
+  await createReservation(cafe, {
+    status: 'requested',
+    ...between('18:00', '20:00', '2027-06-01'),
+  });
+
   expect(await queue(cafe)).toMatchObject({ count: 1, latestArrivalAt: null });
 });
 

@@ -88,10 +88,15 @@ describe('an invitation', () => {
     expect((await owner.post(`/staff/${staff.id}/resend`)).body.code).toBe('not_invited');
   });
 
-  it('needs a branch for anyone but an owner', async () => {
+  it('needs a branch for a staff member', async () => {
     const cafe = await createCafe();
 
     expect((await invite(cafe, { branchIds: [] })).body.fields).toEqual({ branchIds: 'too_few:1' });
+  });
+
+  it('needs no branch for an owner', async () => {
+    const cafe = await createCafe();
+
     expect((await invite(cafe, { branchIds: [], role: 'owner' })).status).toBe(200);
   });
 
@@ -101,7 +106,7 @@ describe('an invitation', () => {
     expect((await invite(await createCafe(), { branchIds: [branch.id] })).status).toBe(404);
   });
 
-  it('brings a revoked person back without their old sign-ins', async () => {
+  it('gives a revoked person their record back', async () => {
     const cafe = await createCafe();
     await revoke(cafe.owner, cafe.staff);
 
@@ -109,6 +114,15 @@ describe('an invitation', () => {
     const { body } = await accept(await latestCodeFor(cafe.staff));
 
     expect(body.staff).toMatchObject({ id: cafe.staff.id, branchIds: [cafe.otherBranch.id] });
+  });
+
+  it("doesn't bring back a revoked person's old sign-ins", async () => {
+    const cafe = await createCafe();
+    await revoke(cafe.owner, cafe.staff);
+
+    await invite(cafe, { email: cafe.staff.email, branchIds: [cafe.otherBranch.id] });
+    await accept(await latestCodeFor(cafe.staff));
+
     expect((await cafe.staff.get('/me')).status).toBe(401);
   });
 });
