@@ -59,3 +59,7 @@ export async function readPage<Tables, Table extends keyof Tables, Row>(
     nextCursor: last ? encodeCursor(last.cursorTie, last.cursorValue) : null,
   };
 }
+
+export function mapPage<Row, Item>(page: Page<Row>, present: (row: Row) => Item): Page<Item> {
+  return { ...page, items: page.items.map(present) };
+}

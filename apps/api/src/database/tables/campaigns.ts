@@ -64,6 +64,4 @@ export interface CampaignTables {
     status: Generated<DeliveryStatus>;
     settledAt: Instant | null;
   };
-  /** Added to the loyalty table. `bonusCount` is the part of `count` that the campaign gave. */
-  stamps: { bonusCount: Generated<number>; campaignId: string | null };
 }

@@ -50,6 +50,9 @@ export interface LoyaltyTables {
     branchId: string;
     staffId: string;
     count: number;
+    /** The part of `count` that the campaign gave. */
+    bonusCount: Generated<number>;
+    campaignId: string | null;
     stampsBefore: number;
     stampsAfter: number;
     statusBefore: CardStatus;

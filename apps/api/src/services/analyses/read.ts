@@ -12,7 +12,7 @@ import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import { requireEveryBranch, type Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
+import { mapPage, newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { readForm } from '../forms/read';
 import { fromResponses, readResponsePage } from '../responses/read';
@@ -69,7 +69,7 @@ export async function listAnalyses(
     analyses = analyses.where('formId', '=', query.formId);
   }
   const page = await readPage(analyses, query, newestFirst('analyses.createdAt'));
-  return { ...page, items: page.items.map((analysis) => inWords(analysis, readerWording(actor, query))) };
+  return mapPage(page, (analysis) => inWords(analysis, readerWording(actor, query)));
 }
 
 export async function listThemeResponses(

@@ -1,48 +1,26 @@
 import type { Figures, LocalDate } from '@mohur/contract';
-import { sql, type RawBuilder } from 'kysely';
-import type { Operand, SpanOperand } from '../../database/operands';
-import { countOrders } from '../orders/counts';
+import { sql } from 'kysely';
+import { countOrders, sumRevenue } from '../orders/counts';
 import { countArrivals, countNoShows, countReservations } from '../reservations/counts';
+import { countRatings, sumRatings } from '../responses/counts';
 import { countCompletedCards, countExpiries, countRedemptions } from '../rewards/counts';
 import { countStamps } from '../stamps/counts';
 import type { Scope } from './scope';
 import { daySlices, periodSlices, slice, sliceTable } from './slices';
 
-/** Done orders, by when they were placed. */
-const sumRevenue = (branchId: Operand<string>, { from, until }: SpanOperand) => sql<number>`(
-  select coalesce(sum(total), 0) from orders
-  where branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and status = 'done'
-)`;
-
-const isAnsweredIn = (branchId: Operand<string>, { from, until }: SpanOperand) =>
-  sql<boolean>`(branch_id = ${branchId} and created_at >= ${from} and created_at < ${until})`;
-
-const countRatings = (branchId: Operand<string>, span: SpanOperand) =>
-  sql<number>`(select count(mean_rating) from responses where ${isAnsweredIn(branchId, span)})`;
-
-const sumRatings = (branchId: Operand<string>, span: SpanOperand) =>
-  sql<number>`(select coalesce(sum(mean_rating), 0) from responses where ${isAnsweredIn(branchId, span)})`;
-
-/** A count that writes its arguments straight into SQL, and so takes columns as readily as values. */
-interface Measure {
-  count(branchId: Operand<string>, span: SpanOperand): RawBuilder<number>;
-}
-
-const ofSlice = (measure: Measure) => measure.count(slice.branchId, slice);
-
 /** Each can be added up over days and branches, which a rate or an average can't. */
 export const measures = {
-  stamps: ofSlice({ count: countStamps }),
-  completedCards: ofSlice({ count: countCompletedCards }),
-  redemptions: ofSlice({ count: countRedemptions }),
-  expiredRewards: ofSlice({ count: countExpiries }),
-  orders: ofSlice({ count: countOrders }),
-  revenue: ofSlice({ count: sumRevenue }),
-  reservations: ofSlice({ count: countReservations }),
-  arrivals: ofSlice({ count: countArrivals }),
-  noShows: ofSlice({ count: countNoShows }),
-  ratings: ofSlice({ count: countRatings }),
-  ratingSum: ofSlice({ count: sumRatings }),
+  stamps: countStamps(slice.branchId, slice),
+  completedCards: countCompletedCards(slice.branchId, slice),
+  redemptions: countRedemptions(slice.branchId, slice),
+  expiredRewards: countExpiries(slice.branchId, slice),
+  orders: countOrders(slice.branchId, slice),
+  revenue: sumRevenue(slice.branchId, slice),
+  reservations: countReservations(slice.branchId, slice),
+  arrivals: countArrivals(slice.branchId, slice),
+  noShows: countNoShows(slice.branchId, slice),
+  ratings: countRatings(slice.branchId, slice),
+  ratingSum: sumRatings(slice.branchId, slice),
 };
 type SliceMeasure = keyof typeof measures;
 type MeasureName = SliceMeasure | 'newCustomers';

@@ -1,21 +1,9 @@
 import { sql, type Expression } from 'kysely';
 import type { Database } from '../../database/connection';
+import { createLanes } from '../../support/lanes';
 
 // Shared by every report in the process, so that the rest of the pool is always left to the counter.
-let freeLanes = 4;
-const waiting: (() => void)[] = [];
-
-async function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
-  if (freeLanes > 0) freeLanes--;
-  else await new Promise<void>((resume) => waiting.push(resume));
-  try {
-    return await work();
-  } finally {
-    const resumeNext = waiting.shift();
-    if (resumeNext) resumeNext();
-    else freeLanes++;
-  }
-}
+const inLane = createLanes(4);
 
 // A report's groups outgrow the default memory.
 const reportSettings = sql`set local work_mem = '32MB'`;

@@ -2,6 +2,7 @@ import type { AnalyticsQuery, SalesAnalytics } from '@mohur/contract';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../context';
 import type { Actor } from '../../support/access';
+import { isOrderedIn } from '../orders/counts';
 import { isStampedIn } from '../stamps/counts';
 import { splitByOffset } from './calendar';
 import { runReport } from './run';
@@ -23,10 +24,7 @@ const stampsByHour = sql`
 `;
 
 const ordersByHour = sql`
-  select ${localHour} as hour, count(*) from orders
-  where branch_id = ${slice.branchId} and created_at >= ${slice.from} and created_at < ${slice.until}
-    and status <> 'cancelled'
-  group by 1
+  select ${localHour} as hour, count(*) from orders where ${isOrderedIn(slice.branchId, slice)} group by 1
 `;
 
 const steadyClockSlices = (scope: Scope) =>

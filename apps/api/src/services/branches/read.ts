@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { anyOf } from '../../database/expressions';
 import { ownBranches, requireBranch, type Actor } from '../../support/access';
 import { isOpenAt } from '../../support/opening-hours';
-import { oldestFirst, readPage } from '../../support/paging';
+import { mapPage, oldestFirst, readPage } from '../../support/paging';
 
 export function presentBranch(branch: Omit<Branch, 'openNow'>, now: Instant): Branch {
   return { ...branch, openNow: branch.active && isOpenAt(branch.hours, now, branch.timezone) };
@@ -25,7 +25,7 @@ export async function listBranches(context: Context, actor: Actor, query: PageQu
     .selectAll()
     .where('id', '=', anyOf(actor.branchIds));
   const page = await readPage(branches, query, oldestFirst('branches.createdAt'));
-  return { ...page, items: page.items.map((branch) => presentBranch(branch, context.clock())) };
+  return mapPage(page, (branch) => presentBranch(branch, context.clock()));
 }
 
 export function listActiveBranches(context: Context, actor: Actor, query: PageQuery): Promise<Page<Branch>> {

@@ -1,6 +1,5 @@
 import {
   appliedCampaignSchema,
-  isWithinPeriods,
   type AppliedCampaign,
   type BranchSummary,
   type Campaign,
@@ -13,7 +12,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireBranch, type Actor } from '../../support/access';
-import { inZone } from '../../support/time';
+import { isOpenAt } from '../../support/opening-hours';
 import { requireCustomer } from '../customers/read';
 import { isInAudience, type CampaignAudience } from './audience';
 import { campaignBeginning, campaignBranchIds, campaignGroup, isActiveAt, isAtAnyOf } from './read';
@@ -48,9 +47,8 @@ export function selectCandidates(actor: Actor, types: readonly CampaignType[], {
 const allDay = { open: '00:00', close: '00:00' };
 
 function isWithinHours({ weekdays, hours }: Candidate, { branch, now }: Occasion) {
-  const local = inZone(now, branch.timezone);
   const periods = weekdays.map((day) => ({ day, ...(hours ?? allDay) }));
-  return isWithinPeriods(periods, local.dayOfWeek, local.toPlainTime().toString({ smallestUnit: 'minute' }));
+  return isOpenAt(periods, now, branch.timezone);
 }
 
 async function keepOpenTo(

@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import { isoInstant } from '../../database/expressions';
 import { rowToLock } from '../../database/locks';
 import { requireAnyBranch, requireEveryBranch, type Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
+import { mapPage, newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
 
@@ -89,7 +89,7 @@ export async function listCampaigns(
   let campaigns = selectCampaigns(context.database, actor, now).where(isAtAnyOf(actor.branchIds));
   if (query.status) campaigns = campaigns.where(statusAt(now), '=', query.status);
   const page = await readPage(campaigns, query, newestFirst('campaigns.createdAt'));
-  return { ...page, items: page.items.map((campaign) => presentCampaign(context, campaign)) };
+  return mapPage(page, (campaign) => presentCampaign(context, campaign));
 }
 
 /** What anyone may be shown. A campaign for a group would promise the rest something they won't get. */

@@ -3,7 +3,6 @@ import {
   parseCardCode,
   type Card,
   type CardsQuery,
-  type Customer,
   type Instant,
   type ListedCard,
   type LookupInput,
@@ -16,19 +15,14 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { matchesTyped } from '../../database/expressions';
 import { prepared } from '../../database/prepared';
-import { requireActiveBranch, requireAnyBranch, requireBranch, type Actor } from '../../support/access';
+import { branchesInView, requireActiveBranch, requireAnyBranch, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { notFound, Refusal } from '../../support/refusal';
 import { chooseBest, selectCandidates } from '../campaigns/match';
-import { requireCustomer } from '../customers/read';
+import { customerJson, requireCustomer } from '../customers/read';
 import { programBranchIds, runsAtAny } from '../programs/read';
 import { requireRunningAt } from '../programs/rules';
 import { readCardRewards } from '../rewards/read';
-
-const customer = sql<Customer>`json_build_object(
-  'id', customers.id, 'displayName', customers.display_name,
-  'phone', customers.phone, 'language', customers.language
-)`.as('customer');
 
 const program = sql<Omit<Program, 'id' | 'businessId' | 'terms' | 'createdAt'>>`json_build_object(
   'name', programs.name, 'status', programs.status, 'stampsRequired', programs.stamps_required,
@@ -51,7 +45,7 @@ function selectCards(database: Database, actor: Actor) {
       'cards.status',
     ])
     .select(['joinedBranchId', 'joinedByStaffId', 'lastStampAt', 'lastVisitAt', 'cards.createdAt'])
-    .select([customer, program])
+    .select([customerJson.as('customer'), program])
     .where('cards.businessId', '=', actor.businessId)
     .where('customers.erasedAt', 'is', null);
 }
@@ -114,7 +108,7 @@ export async function lookUpCard(context: Context, actor: Actor, input: LookupIn
 }
 
 export function listCards(context: Context, actor: Actor, query: CardsQuery): Promise<Page<ListedCard>> {
-  const branchIds = query.branchId ? [requireBranch(actor, query.branchId).id] : actor.branchIds;
+  const branchIds = branchesInView(actor, query.branchId);
   let cards = selectCards(context.database, actor)
     .where(runsAtAny('cards.programId', branchIds))
     .where(matchesTyped('customers.searchText', query.search));

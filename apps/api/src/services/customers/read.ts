@@ -10,6 +10,12 @@ import { runsAtAny } from '../programs/read';
 
 export const customerColumns = ['id', 'displayName', 'phone', 'language'] as const;
 
+/** The same columns as one value, for a query about something that a customer has. */
+export const customerJson = sql<Customer>`json_build_object(
+  'id', customers.id, 'displayName', customers.display_name,
+  'phone', customers.phone, 'language', customers.language
+)`;
+
 /** "Their customers": those with a card whose programme runs at one of the actor's branches. */
 export function isOwnCustomer(actor: Actor) {
   if (actor.role === 'owner' || actor.role === 'platform') return sql<boolean>`true`;

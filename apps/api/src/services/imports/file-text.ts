@@ -3,6 +3,7 @@ import { execFile, type ExecFileException } from 'node:child_process';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { importLimits } from '@mohur/contract';
+import { createLanes } from '../../support/lanes';
 import { Refusal } from '../../support/refusal';
 
 const sliceBytes = 8 * 1024;
@@ -29,21 +30,12 @@ function convertWorkbook(workbook: Buffer): Promise<Buffer> {
   });
 }
 
-let lastConversion: Promise<unknown> = Promise.resolve();
-
 /** One at a time, so that a burst of uploads can't use up the machine's memory. */
-function convertInTurn(workbook: Buffer): Promise<Buffer> {
-  const conversion = lastConversion.then(() => convertWorkbook(workbook));
-  lastConversion = conversion.then(
-    () => undefined,
-    () => undefined,
-  );
-  return conversion;
-}
+const inLane = createLanes(1);
 
 export async function toUtf8Csv(file: Buffer): Promise<Buffer> {
   const isWorkbook = file.subarray(0, zipSignature.length).equals(zipSignature);
-  const csv = isWorkbook ? await convertInTurn(file) : file;
+  const csv = isWorkbook ? await inLane(() => convertWorkbook(file)) : file;
   // Latin letters in UTF-16 are valid UTF-8, with a zero byte after each.
   if (!isUtf8(csv) || csv.includes(0)) throw new Refusal('import_not_utf8');
   return csv;

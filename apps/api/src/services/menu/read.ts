@@ -3,8 +3,8 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { requireAnyBranch, requireBranch, type Actor } from '../../support/access';
-import { oldestFirst, readPage, type Ordering } from '../../support/paging';
+import { branchesInView, requireAnyBranch, type Actor } from '../../support/access';
+import { mapPage, oldestFirst, readPage, type Ordering } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
 
@@ -18,7 +18,7 @@ const soldOutBranchIds = (now: Instant) => sql<string[]>`array(
 
 /** At that branch, or without one at any of the actor's. */
 function isOfferedAt(actor: Actor, branchId: string | undefined) {
-  const branchIds = branchId ? [requireBranch(actor, branchId).id] : actor.branchIds;
+  const branchIds = branchesInView(actor, branchId);
   return sql<boolean>`products.id in (select product_id from product_branches where branch_id = any(${branchIds}))`;
 }
 
@@ -69,7 +69,7 @@ export async function listProducts(
   );
   if (query.categoryId) products = products.where('categoryId', '=', query.categoryId);
   const page = await readPage(products, query, oldestFirst('products.createdAt'));
-  return { ...page, items: page.items.map((product) => presentProduct(context, actor, product)) };
+  return mapPage(page, (product) => presentProduct(context, actor, product));
 }
 
 function selectCategories(database: Database, actor: Actor) {

@@ -9,13 +9,21 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { isoInstant } from '../../database/expressions';
+import type { Operand, SpanOperand } from '../../database/operands';
 import { requireBranch, type Actor } from '../../support/access';
-import { addTime, localDateAt, localDaySpan, type Span } from '../../support/time';
+import { addTime, localDateAt, localDaySpan } from '../../support/time';
 
-/** Orders placed in the span, less those that were cancelled. */
-export const countOrders = (branchId: string, { from, until }: Span) => sql<number>`(
-  select count(*) from orders
-  where branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and status <> 'cancelled'
+/** What every count of orders means: placed at the branch in the span, and not cancelled. */
+export const isOrderedIn = (branchId: Operand<string>, { from, until }: SpanOperand) => sql<boolean>`(
+  branch_id = ${branchId} and created_at >= ${from} and created_at < ${until} and status <> 'cancelled'
+)`;
+
+export const countOrders = (branchId: Operand<string>, span: SpanOperand) =>
+  sql<number>`(select count(*) from orders where ${isOrderedIn(branchId, span)})`;
+
+/** Done orders, by when they were placed. */
+export const sumRevenue = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
+  select coalesce(sum(total), 0) from orders where ${isOrderedIn(branchId, span)} and status = 'done'
 )`;
 
 /** The day's latest order is part of the revision, because one may open and end between two polls. */

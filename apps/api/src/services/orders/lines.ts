@@ -1,6 +1,5 @@
 import {
   linesLike,
-  pickTranslation,
   priceItem,
   quantityOf,
   standingAt,
@@ -15,6 +14,7 @@ import {
 import type { Database } from '../../database/connection';
 import { anyOf, toJson } from '../../database/expressions';
 import type { Actor } from '../../support/access';
+import { inMainLanguage } from '../../support/languages';
 import { notFound, Refusal } from '../../support/refusal';
 import { selectProductsWithDeleted } from '../menu/read';
 
@@ -25,8 +25,8 @@ interface Basket {
   agreed?: PricedLine[];
 }
 
-function refuseByName(code: ErrorCode, { business }: Actor, product: Pick<Product, 'id' | 'name'>) {
-  const name = pickTranslation(product.name, business.defaultLanguage, business.defaultLanguage);
+function refuseByName(code: ErrorCode, actor: Actor, product: Pick<Product, 'id' | 'name'>) {
+  const name = inMainLanguage(actor, product.name);
   return new Refusal(code, { details: { name, productId: product.id } });
 }
 

@@ -1,6 +1,5 @@
 import {
   isOrderOpen,
-  pickTranslation,
   type Customer,
   type ListedOrder,
   type Order,
@@ -15,11 +14,13 @@ import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, isoInstant } from '../../database/expressions';
+import { rowToLock } from '../../database/locks';
 import { requireBranch, type Actor } from '../../support/access';
-import { newestFirst, oldestFirst, readPage } from '../../support/paging';
+import { inMainLanguage } from '../../support/languages';
+import { mapPage, newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { wallTimeAt } from '../../support/time';
-import { requireCustomer } from '../customers/read';
+import { customerJson, requireCustomer } from '../customers/read';
 
 const lines = sql<PricedLine[]>`to_json(array(
   select json_build_object(
@@ -30,8 +31,7 @@ const lines = sql<PricedLine[]>`to_json(array(
 ))`.as('lines');
 
 const customer = sql<Customer | null>`(
-  select json_build_object('id', id, 'displayName', display_name, 'phone', phone, 'language', language)
-  from customers where id = orders.customer_id
+  select ${customerJson} from customers where id = orders.customer_id
 )`.as('customer');
 
 const campaign = sql<Order['campaign']>`(
@@ -68,20 +68,19 @@ type OrderRow = InferResult<ReturnType<typeof selectOrders>>[number];
 
 function presentOrder(actor: Actor, { lines: orderLines, ...order }: OrderRow): ListedOrder {
   const { timezone } = requireBranch(actor, order.branchId);
-  const { defaultLanguage } = actor.business;
   return {
     ...order,
     localCreatedAt: wallTimeAt(order.createdAt, timezone),
     localExpectedReadyAt: order.expectedReadyAt && wallTimeAt(order.expectedReadyAt, timezone),
     items: orderLines.map((line) => ({
       ...line,
-      name: pickTranslation(line.translatedName, defaultLanguage, defaultLanguage),
+      name: inMainLanguage(actor, line.translatedName),
     })),
   };
 }
 
 function presentPage(actor: Actor, page: Page<OrderRow>): Page<ListedOrder> {
-  return { ...page, items: page.items.map((order) => presentOrder(actor, order)) };
+  return mapPage(page, (order) => presentOrder(actor, order));
 }
 
 export async function readOrder(database: Database, actor: Actor, orderId: string): Promise<Order> {
@@ -99,12 +98,7 @@ export async function readOrder(database: Database, actor: Actor, orderId: strin
 
 /** Reads after the lock is won, so the lines are those that the transaction ahead has left. */
 export async function lockOrder(transaction: Database, actor: Actor, orderId: string): Promise<Order> {
-  await transaction
-    .selectFrom('orders')
-    .where('businessId', '=', actor.businessId)
-    .where('id', '=', orderId)
-    .forNoKeyUpdate()
-    .execute();
+  await rowToLock(transaction, actor, 'orders', orderId).forNoKeyUpdate().execute();
   return readOrder(transaction, actor, orderId);
 }
 

@@ -13,7 +13,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, matchesTyped } from '../../database/expressions';
 import { branchesInView, requireBranch, type Actor } from '../../support/access';
-import { newestFirst, oldestFirst, readPage } from '../../support/paging';
+import { mapPage, newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { localDateAt, localDaySpan, wallTimeAt, type Span } from '../../support/time';
 import { requireCustomer } from '../customers/read';
@@ -56,7 +56,7 @@ export function presentReservation(actor: Actor, row: ReservationRow, now: Insta
 }
 
 function presentPage(actor: Actor, page: Page<ReservationRow>, now: Instant): Page<Reservation> {
-  return { ...page, items: page.items.map((row) => presentReservation(actor, row, now)) };
+  return mapPage(page, (row) => presentReservation(actor, row, now));
 }
 
 export async function readReservation(

@@ -11,7 +11,7 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import { branchesInView, type Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
+import { mapPage, newestFirst, readPage } from '../../support/paging';
 import { addTime, wallTimeAt } from '../../support/time';
 import { readForm } from '../forms/read';
 import { withWording } from './answers';
@@ -50,12 +50,11 @@ export async function readResponsePage(
     .select(['formVersions.questions', 'branches.timezone']);
 
   const page = await readPage(rows, query, newestFirst('responses.createdAt'));
-  const items = page.items.map(({ questions, timezone, ...response }) => ({
+  return mapPage(page, ({ questions, timezone, ...response }) => ({
     ...response,
     answers: withWording(response.answers, questions),
     localCreatedAt: wallTimeAt(response.createdAt, timezone),
   }));
-  return { ...page, items };
 }
 
 export async function listResponses({ database, clock }: Context, actor: Actor, query: ResponsesQuery) {
