@@ -25,11 +25,12 @@ async function loseCustomer(cafe, overrides = {}) {
   return card;
 }
 
-async function dropRating(cafe, responsesAWeek = 5) {
+async function rateTwoWeeks(cafe, lastWeek, thisWeek) {
   const form = await createForm(cafe);
-  await addResponses(cafe, form, Array(responsesAWeek).fill({ rating: 5 }));
+  const asAnswer = (rating) => ({ rating });
+  await addResponses(cafe, form, lastWeek.map(asAnswer));
   clock.advance({ days: 8 });
-  await addResponses(cafe, form, Array(responsesAWeek).fill({ rating: 4 }));
+  await addResponses(cafe, form, thisWeek.map(asAnswer));
 }
 
 async function slowBranch(cafe, lastWeek = 100, thisWeek = 60) {
@@ -77,14 +78,25 @@ it("doesn't offer to win back an erased customer", async () => {
 
 it('notices a falling rating', async () => {
   const cafe = await createCafe();
-  await dropRating(cafe);
+  await rateTwoWeeks(cafe, [5, 5, 5, 5, 5], [4, 4, 4, 4, 4]);
 
   expect(await insightsOf(cafe)).toEqual([{ kind: 'ratingFell', rating: 4, previousRating: 5 }]);
 });
 
-it('makes nothing of a handful of ratings', async () => {
+it('notices a rating that has fallen by exactly 0.3', async () => {
   const cafe = await createCafe();
-  await dropRating(cafe, 4);
+  await rateTwoWeeks(cafe, [5, 5, 5, 5, 5], [5, 5, 5, 5, 5, 5, 5, 4, 4, 4]);
+
+  expect(await insightsOf(cafe)).toEqual([{ kind: 'ratingFell', rating: 4.7, previousRating: 5 }]);
+});
+
+it.each([
+  ['a rating that has fallen by 0.2', [5, 5, 5, 5, 5], [5, 5, 5, 5, 4]],
+  ['four ratings last week', [5, 5, 5, 5], [1, 1, 1, 1, 1]],
+  ['four ratings this week', [5, 5, 5, 5, 5], [1, 1, 1, 1]],
+])('makes nothing of %s', async (_, lastWeek, thisWeek) => {
+  const cafe = await createCafe();
+  await rateTwoWeeks(cafe, lastWeek, thisWeek);
 
   expect(await insightsOf(cafe)).toEqual([]);
 });

@@ -89,6 +89,15 @@ it('redeems a reward of an archived programme', async () => {
   expect((await redeem(cafe, reward)).status).toBe(200);
 });
 
+it('refuses a reward at a branch that its programme has left', async () => {
+  const cafe = await createCafe();
+  const { reward } = await earnReward(cafe);
+
+  await changeProgram(cafe, { branchIds: [cafe.otherBranch.id] });
+
+  expect((await redeem(cafe, reward)).body.code).toBe('program_not_at_branch');
+});
+
 it('keeps the text and expiry that a reward was issued with', async () => {
   const cafe = await createCafe();
   const { card, reward } = await earnReward(cafe);
@@ -125,6 +134,14 @@ it("doesn't let staff undo a redemption after ten minutes", async () => {
   await redeem(cafe, reward);
 
   clock.advance({ minutes: 11 });
+
+  expect((await cafe.staff.post(`/rewards/${reward.id}/undo`)).body.code).toBe('undo_needs_manager');
+});
+
+it("doesn't let staff undo a colleague's redemption", async () => {
+  const cafe = await createCafe();
+  const { reward } = await earnReward(cafe);
+  await redeem(cafe, reward, { by: cafe.manager });
 
   expect((await cafe.staff.post(`/rewards/${reward.id}/undo`)).body.code).toBe('undo_needs_manager');
 });

@@ -44,9 +44,9 @@ function ratingFell({ current, previous }: Evidence): Insight | null {
   const previousRating = figuresOf(previous).averageRating;
   const fewestRatings = Math.min(sumOf(current, 'ratings'), sumOf(previous, 'ratings'));
   if (rating === null || previousRating === null || fewestRatings < notableRatingFall.ratings) return null;
-  return previousRating - rating >= notableRatingFall.stars
-    ? { kind: 'ratingFell', rating, previousRating }
-    : null;
+  // Rounded, because in floating point 5 - 4.7 is just under 0.3.
+  const fall = Number((previousRating - rating).toFixed(6));
+  return fall >= notableRatingFall.stars ? { kind: 'ratingFell', rating, previousRating } : null;
 }
 
 const stampsAt = (branchId: string, tallies: Tally[]) =>
