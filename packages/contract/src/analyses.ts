@@ -1,8 +1,16 @@
 import { z } from 'zod';
-import { feedbackPeriodDays } from './feedback';
 import { readerLanguage } from './languages';
 import { pageQuery } from './paging';
+import { feedbackPeriodDays } from './responses';
 import { id, instant } from './values';
+
+export const analysisErrors = {
+  too_few_responses: {
+    status: 422,
+    message: 'An analysis needs at least {{needed}} responses. This period has {{found}}.',
+  },
+  model_failed: { status: 424, message: "The AI model didn't give a usable answer in time. Try again." },
+};
 
 export const fewestResponsesToAnalyse = 5;
 

@@ -3,11 +3,10 @@ import { atBranch, chosenBranchIds } from './branches';
 import { imageInput } from './images';
 import { localizedText, localizedTextSchema, requiredLocalizedText } from './languages';
 import { pageQuery } from './paging';
-import { deliveryCountsSchema, pushErrors } from './pushes';
+import { deliveryCountsSchema } from './pushes';
 import { id, instant, instantInput, timeOfDay } from './values';
 
 export const campaignErrors = {
-  ...pushErrors,
   campaign_ends_before_start: { status: 422, message: 'The end must be after the start.' },
   campaign_needs_group: { status: 422, message: 'Choose a group.' },
   campaign_end_passed: { status: 409, message: 'That end time has already passed. Choose a later one.' },

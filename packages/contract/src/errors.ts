@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { accountErrors } from './account';
+import { analysisErrors } from './analyses';
 import { authErrors } from './auth';
 import { branchErrors } from './branches';
 import { businessErrors } from './business';
 import { campaignErrors } from './campaigns';
 import { cardErrors } from './cards';
 import { customerErrors } from './customers';
-import { feedbackErrors } from './feedback';
+import { formErrors } from './forms';
 import { groupErrors } from './groups';
 import { imageErrors } from './images';
 import { importErrors } from './imports';
@@ -16,6 +17,7 @@ import { moneyErrors } from './money';
 import { orderingErrors } from './ordering';
 import { orderErrors } from './orders';
 import { programErrors } from './programs';
+import { pushErrors } from './pushes';
 import { reservationErrors } from './reservations';
 import { resourceErrors } from './resources';
 import { rewardErrors } from './rewards';
@@ -39,13 +41,14 @@ const commonErrors = {
 export const apiErrors = {
   ...commonErrors,
   ...accountErrors,
+  ...analysisErrors,
   ...authErrors,
   ...branchErrors,
   ...businessErrors,
   ...campaignErrors,
   ...cardErrors,
   ...customerErrors,
-  ...feedbackErrors,
+  ...formErrors,
   ...groupErrors,
   ...imageErrors,
   ...importErrors,
@@ -55,6 +58,7 @@ export const apiErrors = {
   ...orderErrors,
   ...orderingErrors,
   ...programErrors,
+  ...pushErrors,
   ...reservationErrors,
   ...resourceErrors,
   ...rewardErrors,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { openingPeriod } from './branches';
 import { businessSchema } from './business';
 import { campaignSchema } from './campaigns';
-import { activeFormSchema } from './feedback';
+import { activeFormSchema } from './forms';
 import { localizedTextSchema } from './languages';
 import { menuCategorySchema, productSchema } from './menu';
 import { onlineOrderingSchema } from './ordering';

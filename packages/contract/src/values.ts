@@ -11,6 +11,12 @@ export type LocalDate = string;
 const isStorable = (value: string) => !value.includes('\0') && !/[\ud800-\udfff]/u.test(value);
 const isInThisCentury = (value: string) => value.startsWith('20');
 
+/** Whether no value is given twice. */
+export function areDistinct(values: (string | undefined)[]) {
+  const given = values.filter(Boolean);
+  return new Set(given).size === given.length;
+}
+
 export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 export const idList = (most: number) =>

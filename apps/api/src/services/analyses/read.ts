@@ -12,17 +12,18 @@ import type { Database } from '../../database/connection';
 import { anyOf } from '../../database/expressions';
 import type { Tables } from '../../database/tables';
 import { requireEveryBranch, type Actor } from '../../support/access';
+import { wordingIn } from '../../support/languages';
 import { mapPage, newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { readForm } from '../forms/read';
 import { fromResponses, readResponsePage } from '../responses/read';
 import { countedSummary } from './summary';
-import { wordingFor, type Wording } from './wording';
+import { analysisWording, type Wording } from './wording';
 
 type StoredAnalysis = Omit<Selectable<Tables['analyses']>, 'businessId' | 'themeSources'>;
 
 export const readerWording = (actor: Actor, { language }: AnalysisReader) =>
-  wordingFor(language ?? actor.business.defaultLanguage);
+  wordingIn(language ?? actor.business.defaultLanguage, analysisWording);
 
 const fromAnalyses = (database: Database, actor: Actor) =>
   database.selectFrom('analyses').where('businessId', '=', actor.businessId);

@@ -61,4 +61,4 @@ const azerbaijani: Wording = {
   ratingFell: (now, before) => `Orta bal düşüb: əvvəlki dövrdə ${before} idi, indi ${now} olub.`,
 };
 
-export const wordingFor = (language: string) => (language === 'az' ? azerbaijani : english);
+export const analysisWording = { en: english, az: azerbaijani };

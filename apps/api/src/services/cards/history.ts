@@ -2,7 +2,7 @@ import { text, type CardEvent, type Instant, type Page, type PageQuery } from '@
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Member } from '../../support/access';
-import { newestFirst, readPage, type Ordering } from '../../support/paging';
+import { mapPage, newestFirst, readPage, type Ordering } from '../../support/paging';
 import { wallTimeAt } from '../../support/time';
 import { readCard } from './read';
 import { mayUndo } from './undo-rules';
@@ -75,5 +75,5 @@ export async function listCardHistory(
     .selectAll('events')
     .select(['staff.displayName as staffName', 'stamps.bonusCount', 'campaigns.title as campaignTitle']);
   const page = await readPage(events, query, latestFirst);
-  return { ...page, items: page.items.map((event) => presentEvent(member, event, context.clock())) };
+  return mapPage(page, (event) => presentEvent(member, event, context.clock()));
 }

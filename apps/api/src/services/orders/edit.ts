@@ -4,7 +4,7 @@ import type { Database } from '../../database/connection';
 import { requireBranch, type Member } from '../../support/access';
 import { Refusal } from '../../support/refusal';
 import { findDiscount } from '../campaigns/match';
-import { holdCustomer } from './erase';
+import { requireHeldCustomer } from '../customers/hold';
 import { recordOrderEvent } from './history';
 import { priceBasket, toLineRows } from './lines';
 import { lockOrder, readOrder } from './read';
@@ -29,7 +29,8 @@ export function editOrder(
     if (version !== order.version) throw new Refusal('order_changed');
     if (order.source === 'online' && customerId !== order.customerId)
       throw new Refusal('order_customer_fixed');
-    if (customerId && customerId !== order.customerId) await holdCustomer(transaction, member, customerId);
+    if (customerId && customerId !== order.customerId)
+      await requireHeldCustomer(transaction, member, customerId);
 
     const now = context.clock();
     const items = input.items ?? order.items.map(toWantedItem);

@@ -14,8 +14,8 @@ import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { addTime, localDateAt } from '../../support/time';
 import { findDiscount } from '../campaigns/match';
+import { requireHeldCustomer } from '../customers/hold';
 import { readOrdering } from '../ordering/settings';
-import { holdCustomer } from './erase';
 import { recordOrderEvent } from './history';
 import { priceBasket, toLineRows } from './lines';
 import { readOrder } from './read';
@@ -42,7 +42,7 @@ export function placeOrder(
   const isOnline = actor.role === 'platform';
 
   return transactOnce(context, actor, { key, request: ['order', input] }, async (transaction) => {
-    if (input.customerId) await holdCustomer(transaction, actor, input.customerId);
+    if (input.customerId) await requireHeldCustomer(transaction, actor, input.customerId);
     // The clock is read in turn too, so a branch's numbers and times rise together.
     await takeTurn(transaction, 'order number', branchId);
     const now = context.clock();

@@ -3,15 +3,9 @@ import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
 import { requirePhone } from '../../support/phones';
 import type { Span } from '../../support/time';
-import { fromCustomers } from '../customers/read';
 import { selectResources } from '../resources/read';
 
 export type Booking = Omit<ReservationFields, 'localStart' | 'localEnd'> & { branchId: string; span: Span };
-
-/** Holds back the customer's erasure. Like erasure, call it before opening a branch's book. */
-export async function holdCustomer(transaction: Database, actor: Actor, customerId: string) {
-  await fromCustomers(transaction, actor).select('id').where('id', '=', customerId).forShare().execute();
-}
 
 /** A label that names one of the branch's resources takes that resource's spelling. */
 async function labelColumns(database: Database, { branchId, resourceLabel }: Booking) {

@@ -10,19 +10,14 @@ import { requireActiveBranch, type Actor } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { fieldRefusal } from '../../support/refusal';
 import { requireInstantAt } from '../../support/time';
-import { requireCustomer } from '../customers/read';
+import { requireHeldCustomer } from '../customers/hold';
 import { openBook } from './book';
-import { bookingColumns, holdCustomer, type Booking } from './columns';
+import { bookingColumns, type Booking } from './columns';
 import { refuseOverlap } from './overlap';
 import { readReservation } from './read';
 import { requireSpan, usualSpan } from './times';
 
 type NewBooking = Booking & Pick<Reservation, 'status' | 'source'> & { allowOverlap?: boolean };
-
-async function requireHeldCustomer(transaction: Database, actor: Actor, customerId: string) {
-  await holdCustomer(transaction, actor, customerId);
-  return requireCustomer(transaction, actor, customerId);
-}
 
 function askedSpan(actor: Actor, input: Pick<Reservation, 'branchId' | 'localStart' | 'localEnd'>) {
   const { timezone } = requireActiveBranch(actor, input.branchId);

@@ -11,7 +11,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { requireBranch, type Actor } from '../../support/access';
-import { newestFirst, oldestFirst, readPage } from '../../support/paging';
+import { mapPage, newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { addTime } from '../../support/time';
 import { runsAtAny } from '../programs/read';
@@ -78,5 +78,5 @@ export async function listRewards(
 
   const order = query.expiringSoon ? oldestFirst('rewards.expiresAt') : newestFirst('rewards.issuedAt');
   const page = await readPage(rewards, query, order);
-  return { ...page, items: page.items.map((reward) => hideOtherBranch(actor, reward)) };
+  return mapPage(page, (reward) => hideOtherBranch(actor, reward));
 }
