@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { pageQuery } from './paging';
-import { id, instant } from './values';
+import { flag, id, instant } from './values';
 
 export const rewardErrors = {
   reward_used: { status: 409, message: 'This reward has already been used.' },
@@ -40,6 +40,6 @@ export const rewardsQuery = pageQuery.extend({
   /** Where the reward was earned. */
   branchId: id.optional(),
   /** Only those that analytics counts as about to expire, the soonest first. */
-  expiringSoon: z.stringbool().optional(),
+  expiringSoon: flag.optional(),
 });
 export type RewardsQuery = z.infer<typeof rewardsQuery>;
