@@ -71,7 +71,7 @@ export const staffExamples = {
   'GET /cards/:id/history': { params: { id: card } },
   'POST /stamps': { body: { ...atBranch, cardId: withRefusals(card, notRunHere), count: 1 } },
   'POST /stamps/:id/undo': { params: { id: stamp } },
-  'GET /rewards': { query: { status: 'available' } },
+  'GET /rewards': { query: { ...atBranch, status: 'available' } },
   'POST /rewards/:id/redeem': { params: { id: withRefusals(reward, notRunHere) }, body: atBranch },
   'POST /rewards/:id/undo': { params: { id: usedReward } },
 
