@@ -90,6 +90,8 @@ it.each([
 });
 
 describe('a repeat with the same Idempotency-Key', () => {
+  const setBranchActive = (active) => bodyOf(cafe.owner.patch(`/branches/${cafe.branch.id}`, { active }));
+
   it.each([
     'POST /stamps',
     'POST /rewards/:id/redeem',
@@ -100,13 +102,15 @@ describe('a repeat with the same Idempotency-Key', () => {
     `POST ${under}/orders`,
     `POST ${under}/reservations`,
     `POST ${under}/responses`,
-  ])('gets the first answer of %s', async (route) => {
+  ])('gets the first answer of %s, even once the branch is deactivated', async (route) => {
     const request = await prepare(exampleOf(route), cafe);
     const caller = await callerOf(request, cafe);
     const key = randomUUID();
     const first = await bodyOf(caller.post(addressOf(request), request.body, key));
 
+    await setBranchActive(false);
     const repeat = await caller.post(addressOf(request), request.body, key);
+    await setBranchActive(true);
 
     expect(repeat.body).toEqual(first);
   });

@@ -9,7 +9,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { takeTurn } from '../../database/locks';
-import { requireActiveBranch, type Actor } from '../../support/access';
+import { requireActiveBranch, requireBranch, type Actor } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { addTime, localDateAt } from '../../support/time';
@@ -37,11 +37,12 @@ export function placeOrder(
   input: CreateOrderInput,
   key?: string,
 ): Promise<Order> {
-  const branch = requireActiveBranch(actor, input.branchId);
+  const branch = requireBranch(actor, input.branchId);
   const { id: branchId, timezone } = branch;
   const isOnline = actor.role === 'platform';
 
   return transactOnce(context, actor, { key, request: ['order', input] }, async (transaction) => {
+    requireActiveBranch(actor, input.branchId);
     if (input.customerId) await requireHeldCustomer(transaction, actor, input.customerId);
     // The clock is read in turn too, so a branch's numbers and times rise together.
     await takeTurn(transaction, 'order number', branchId);

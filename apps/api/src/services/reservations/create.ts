@@ -6,7 +6,7 @@ import type {
 } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { requireActiveBranch, type Actor } from '../../support/access';
+import { requireActiveBranch, requireBranch, type Actor } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { fieldRefusal } from '../../support/refusal';
 import { requireInstantAt } from '../../support/time';
@@ -20,7 +20,7 @@ import { requireSpan, usualSpan } from './times';
 type NewBooking = Booking & Pick<Reservation, 'status' | 'source'> & { allowOverlap?: boolean };
 
 function askedSpan(actor: Actor, input: Pick<Reservation, 'branchId' | 'localStart' | 'localEnd'>) {
-  const { timezone } = requireActiveBranch(actor, input.branchId);
+  const { timezone } = requireBranch(actor, input.branchId);
   return requireSpan(
     requireInstantAt(input.localStart, timezone, 'localStart'),
     requireInstantAt(input.localEnd, timezone, 'localEnd'),
@@ -29,6 +29,7 @@ function askedSpan(actor: Actor, input: Pick<Reservation, 'branchId' | 'localSta
 
 async function addBooking({ clock }: Context, transaction: Database, actor: Actor, booking: NewBooking) {
   const { branchId, status, source } = booking;
+  requireActiveBranch(actor, branchId);
   await openBook(transaction, branchId);
   const now = clock();
   const columns = await bookingColumns(transaction, actor, booking);
@@ -58,7 +59,7 @@ export function createReservation(
 }
 
 export function seatWalkIn(context: Context, actor: Actor, input: WalkInInput, key?: string) {
-  const span = usualSpan(input, requireActiveBranch(actor, input.branchId).timezone, context.clock());
+  const span = usualSpan(input, requireBranch(actor, input.branchId).timezone, context.clock());
   return transactOnce(context, actor, { key, request: ['walk-in', input] }, async (transaction) => {
     if (input.customerId) await requireHeldCustomer(transaction, actor, input.customerId);
     return addBooking(context, transaction, actor, {

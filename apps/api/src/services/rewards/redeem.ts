@@ -1,7 +1,7 @@
 import type { Card, Instant, Reward } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { requireActiveBranch, requireAnyBranch, type Member } from '../../support/access';
+import { requireActiveBranch, requireAnyBranch, requireBranch, type Member } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { recordActivity } from '../activity/record';
@@ -23,12 +23,13 @@ export function redeemReward(
   { rewardId, branchId }: { rewardId: string; branchId: string },
   key?: string,
 ): Promise<Reward> {
-  requireActiveBranch(member, branchId);
+  requireBranch(member, branchId);
   return transactOnce(
     context,
     member,
     { key, request: ['redeem', rewardId, branchId] },
     async (transaction) => {
+      requireActiveBranch(member, branchId);
       const now = context.clock();
       const { card, reward } = await lockReward(transaction, member, rewardId, now);
       requireRunningAt(card.program, branchId);

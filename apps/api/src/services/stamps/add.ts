@@ -1,7 +1,7 @@
 import type { AppliedCampaign, CardStatus, Instant, StampInput, StampResult } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { requireActiveBranch, type Member } from '../../support/access';
+import { requireActiveBranch, requireBranch, type Member } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { notFound, Refusal } from '../../support/refusal';
 import { addTime } from '../../support/time';
@@ -70,8 +70,9 @@ export function addStamps(
   input: StampInput,
   key?: string,
 ): Promise<StampResult> {
-  const occasion = { branch: requireActiveBranch(member, input.branchId), now: context.clock() };
+  const occasion = { branch: requireBranch(member, input.branchId), now: context.clock() };
   return transactOnce(context, member, { key, request: ['stamp', input] }, async (transaction) => {
+    requireActiveBranch(member, input.branchId);
     const { candidates, ...card } = await selectLockedCard(transaction, member, input.cardId)
       .select(selectCandidates(member, ['bonus'], occasion))
       .executeTakeFirstOrThrow(notFound);
