@@ -146,6 +146,15 @@ it('counts the rewards that expire within a week', async () => {
   expect(await insightsOf(cafe)).toEqual([{ kind: 'rewardsExpiring', count: 1, days: 7 }]);
 });
 
+it("doesn't count an erased customer's reward as one to remind them of", async () => {
+  const cafe = await createCafe({ rewardValidityDays: 5 });
+  const { card } = await earnReward(cafe);
+
+  await cafe.platform.delete(`/customers/${card.customerId}`);
+
+  expect(await insightsOf(cafe)).toEqual([]);
+});
+
 it('keeps to the three that matter most', async () => {
   const cafe = await createCafe({ rewardValidityDays: 5 });
   for (const cause of [missReservations, earnReward, slowBranch, loseCustomer]) await cause(cafe);

@@ -145,3 +145,15 @@ it("doesn't let staff undo a colleague's redemption", async () => {
 
   expect((await cafe.staff.post(`/rewards/${reward.id}/undo`)).body.code).toBe('undo_needs_manager');
 });
+
+it('lists the reward that was used last at the top of Used', async () => {
+  const cafe = await createCafe();
+  const older = await earnReward(cafe);
+  clock.advance({ days: 1 });
+  await redeem(cafe, (await earnReward(cafe)).reward);
+  clock.advance({ days: 1 });
+
+  await redeem(cafe, older.reward);
+
+  expect((await cafe.staff.get('/rewards', { status: 'used' })).body.items[0].id).toBe(older.reward.id);
+});

@@ -107,6 +107,7 @@ create table rewards (
 );
 create index on rewards (card_id) include (stamps_spent);
 create index on rewards (business_id, issued_at, id);
+create index on rewards (business_id, used_at, id) where used_at is not null;
 create index on rewards (expires_at) where status = 'available';
 create index on rewards (used_branch_id, used_at) where used_at is not null;
 

@@ -1,11 +1,6 @@
 import { absenceDays, expiryNoticeDays, type Insight } from '@mohur/contract';
-import { sql } from 'kysely';
-import type { Database } from '../../database/connection';
-import { addTime } from '../../support/time';
-import { figuresOf, measures, sumOf, type Tally } from './measures';
-import { runReport } from './run';
+import { figuresOf, sumOf, type Tally } from './measures';
 import type { Scope } from './scope';
-import { periodSlices, sliceTable } from './slices';
 
 const mostInsights = 3;
 
@@ -20,19 +15,6 @@ interface Evidence {
   previous: Tally[];
   inactiveCustomers: number;
   expiringRewards: number;
-}
-
-export async function countExpiringSoon(database: Database, scope: Scope): Promise<number> {
-  const daysAhead = periodSlices(scope).map(({ branchId, until }) => ({
-    branchId,
-    from: until,
-    until: addTime(until, { days: expiryNoticeDays }),
-  }));
-  const tallies = await runReport(
-    database,
-    sql<Tally>`select ${measures.expiredRewards} as expired_rewards from ${sliceTable(daysAhead)}`,
-  );
-  return sumOf(tallies, 'expiredRewards');
 }
 
 function inactiveCustomers({ inactiveCustomers: count }: Evidence): Insight | null {

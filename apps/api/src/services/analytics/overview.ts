@@ -2,8 +2,9 @@ import type { Analytics, AnalyticsQuery } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
+import { countExpiringSoon } from '../rewards/read';
 import { countInactive } from './absence';
-import { chooseInsights, countExpiringSoon } from './insights';
+import { chooseInsights } from './insights';
 import { tallyNewCustomers } from './joining';
 import { figuresOf, tally, type Tally } from './measures';
 import { runReport } from './run';
@@ -29,7 +30,7 @@ export async function readOverview(
   const [inactiveCustomers, tallies, expiringRewards] = await Promise.all([
     countInactive(context.database, scope),
     readTallies(context.database, scope),
-    countExpiringSoon(context.database, scope),
+    countExpiringSoon(context, actor, query.branchId),
   ]);
   const current = tallies.filter((row) => row.date !== null);
   const previous = tallies.filter((row) => row.date === null);
