@@ -2,7 +2,9 @@ import { defineConfig } from 'vitest/config';
 
 const onPostgres = {
   globalSetup: ['apps/api/tests/support/template.ts', 'apps/api/tests/support/build.ts'],
-  setupFiles: 'apps/api/tests/support/server.ts',
+  setupFiles: 'apps/api/tests/support/each-file.ts',
+  // Each file has its own server and database. Sharing loaded modules saves seconds a file.
+  isolate: false,
   hookTimeout: 60_000,
 };
 

@@ -1,5 +1,4 @@
 import { runOnce } from 'graphile-worker';
-import { afterAll, beforeEach, inject } from 'vitest';
 import { devJwtSecret } from '../../../../dev/secrets';
 import { startTestServer } from '../../../../dev/testing/test-server';
 import { workerOptions } from '../../src/jobs/worker';
@@ -13,6 +12,7 @@ export const clock = {
   now: wednesdayNoonInBaku,
   set: (instant) => void (clock.now = new Date(instant).toISOString()),
   advance: (duration) => clock.set(addTime(clock.now, duration)),
+  reset: () => clock.set(wednesdayNoonInBaku),
 };
 
 // Access tokens don't age with that clock, so a test can jump weeks without signing in again.
@@ -22,12 +22,12 @@ const accessTokens = {
   read: (token) => tokens.read(token, new Date().toISOString()),
 };
 
-export const server = await startTestServer({
-  template: inject('template'),
-  parts: { clock: () => clock.now, accessTokens },
-});
+/** The server of the test file that is running. */
+export let server;
+
+export async function startServerForFile(template) {
+  clock.reset();
+  server = await startTestServer({ template, parts: { clock: () => clock.now, accessTokens } });
+}
 
 export const runQueuedJobs = () => runOnce(workerOptions(server.context));
-
-beforeEach(() => clock.set(wednesdayNoonInBaku));
-afterAll(() => server.stop());
