@@ -6,7 +6,7 @@ export const resourceErrors = {
   resource_label_taken: { status: 409, message: 'This branch already has one with that name.' },
   too_many_resources: {
     status: 409,
-    message: 'A branch can have up to {{most}} tables, rooms and services.',
+    message: 'A branch can have up to {{limit}} tables, rooms and services.',
   },
 };
 

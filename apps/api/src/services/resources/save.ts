@@ -39,7 +39,7 @@ export function createResource(
     await openBook(transaction, branchId);
     const existing = await selectResources(transaction, branchId).execute();
     if (existing.length >= mostResources)
-      throw new Refusal('too_many_resources', { details: { most: mostResources } });
+      throw new Refusal('too_many_resources', { details: { limit: mostResources } });
 
     return transaction
       .insertInto('resources')

@@ -1,5 +1,6 @@
 import type { ErrorCode } from '@mohur/contract';
 import { accountErrors } from './account';
+import { businessErrors } from './business';
 import { campaignErrors } from './campaigns';
 import { commonErrors } from './common';
 import { feedbackErrors } from './feedback';
@@ -15,6 +16,7 @@ import { teamErrors } from './team';
 export const errors: Record<ErrorCode, string> = {
   ...commonErrors,
   ...accountErrors,
+  ...businessErrors,
   ...campaignErrors,
   ...feedbackErrors,
   ...groupErrors,

@@ -8,5 +8,5 @@ export const reservationErrors = {
   reservation_in_past: 'Həmin vaxt artıq keçib.',
   time_skipped: 'Bu filialda belə vaxt yoxdur: həmin gecə saatlar irəli çəkilir.',
   resource_label_taken: 'Bu filialda həmin ad artıq istifadə olunur.',
-  too_many_resources: 'Bir filialda ən çoxu {{most}} masa, otaq və xidmət ola bilər.',
+  too_many_resources: 'Bir filialda ən çoxu {{limit}} masa, otaq və xidmət ola bilər.',
 };
