@@ -1,9 +1,10 @@
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { treatBlanksAsAbsent } from './http/blanks';
+import { serializeAnswers } from './http/answers';
 import { refuseOutdatedApps } from './http/app-version';
 import { releaseConnectionsWhenDraining } from './http/draining';
 import { answerError, answerErrors } from './http/errors';
@@ -27,7 +28,7 @@ export function buildApp(context: Context, { trustedProxies, requestsPerMinute }
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serializeAnswers);
   answerErrors(app);
   treatBlanksAsAbsent(app);
   releaseConnectionsWhenDraining(app);
