@@ -1,4 +1,5 @@
 import { runOnce } from 'graphile-worker';
+import { vi } from 'vitest';
 import { devJwtSecret } from '../../../../dev/secrets';
 import { startTestServer } from '../../../../dev/testing/test-server';
 import { workerOptions } from '../../src/jobs/worker';
@@ -30,4 +31,17 @@ export async function startServerForFile(template) {
   server = await startTestServer({ template, parts: { clock: () => clock.now, accessTokens } });
 }
 
-export const runQueuedJobs = () => runOnce(workerOptions(server.context));
+async function heldJobIds() {
+  const held = await server.context.pool.query(
+    'select id from graphile_worker.jobs where locked_by is not null',
+  );
+  return held.rows.map((job) => job.id);
+}
+
+/** `runOnce` returns before it has recorded how its jobs ended, so this waits for that too. */
+export async function runQueuedJobs() {
+  const heldByOthers = await heldJobIds();
+  await runOnce(workerOptions(server.context));
+  const isRecorded = async () => (await heldJobIds()).every((id) => heldByOthers.includes(id));
+  await vi.waitUntil(isRecorded, { timeout: 15_000, interval: 10 });
+}
