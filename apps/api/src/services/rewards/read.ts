@@ -67,9 +67,9 @@ function selectListedRewards(database: Database, actor: Actor, filter: Partial<R
     .select(['customers.displayName as customerName', 'customers.phone as customerPhone'])
     .where('customers.erasedAt', 'is', null)
     .where(runsAtAny('rewards.programId', actor.branchIds));
-  if (filter.status) rewards = rewards.where(statusAt(now), '=', filter.status);
-  // Says the same as the status, in the words of the index that orders used rewards.
+  // A reward has a time of use exactly when it's used, and the index that orders them is on that time.
   if (filter.status === 'used') rewards = rewards.where('usedAt', 'is not', null);
+  else if (filter.status) rewards = rewards.where(statusAt(now), '=', filter.status);
   if (filter.branchId) rewards = rewards.where(isEarnedAt([requireBranch(actor, filter.branchId).id]));
   if (filter.expiringSoon) rewards = rewards.where(isEarnedAt(actor.branchIds)).where(isAboutToExpire(now));
   return rewards;
