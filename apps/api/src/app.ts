@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -9,6 +8,7 @@ import { refuseOutdatedApps } from './http/app-version';
 import { releaseConnectionsWhenDraining } from './http/draining';
 import { answerError, answerErrors } from './http/errors';
 import { guardRoutes } from './http/guard';
+import { setProtectiveHeaders } from './http/headers';
 import { describeApi } from './http/openapi';
 import { logRequests } from './http/request-log';
 import { limitRequestRate } from './http/request-rate';
@@ -33,9 +33,7 @@ export function buildApp(context: Context, { trustedProxies, requestsPerMinute }
   treatBlanksAsAbsent(app);
   releaseConnectionsWhenDraining(app);
   logRequests(app);
-  app.register(helmet, { crossOriginResourcePolicy: { policy: 'cross-origin' } });
-  // A phone's HTTP cache would keep customers' details on disk after signing out. Pictures set their own.
-  app.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+  setProtectiveHeaders(app);
   app.register(multipart);
   describeApi(app);
   app.register(async (api) => {
