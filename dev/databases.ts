@@ -12,7 +12,7 @@ export function databaseUrlFor(name: string): string {
 
 function asAdministrator<Result>(work: (database: Database) => Promise<Result>) {
   const { database, pool } = connectDatabase(databaseUrlFor('postgres'));
-  return work(database.withoutPlugins()).finally(() => pool.end());
+  return work(database).finally(() => pool.end());
 }
 
 export async function databaseExists(name: string) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { GroupRule } from '@mohur/contract';
 import { sql, type Insertable, type Selectable } from 'kysely';
 import type { Tables } from '../../apps/api/src/database/tables';
+import { hasWallet } from '../../apps/api/src/services/groups/members';
 import { matchedRuleAt } from '../../apps/api/src/services/groups/rule';
 import { campaignCovers } from './campaign-covers';
 import { addPicture } from './pictures';
@@ -75,7 +76,8 @@ async function pushAtStart({ database, businessId }: Stage, campaign: StoredCamp
     insert into push_deliveries (business_id, campaign_id, customer_id, language, status, settled_at)
     select business_id, ${campaignId}, id, case when language = 'en' then 'en' else 'az' end,
       case when row_number() over (order by phone) % 20 = 0 then 'failed' else 'sent' end, ${startAt}
-    from customers where business_id = ${businessId} and push_token is not null and ${matchedRuleAt(rule, startAt)}
+    from customers where business_id = ${businessId} and push_token is not null
+      and ${hasWallet({ businessId }, matchedRuleAt(rule, startAt))}
   `.execute(database);
 }
 

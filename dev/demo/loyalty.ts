@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cardTokenLength, searchTextOf, type Instant, type Program } from '@mohur/contract';
 import type { Insertable, Selectable } from 'kysely';
 import type { Tables } from '../../apps/api/src/database/tables';
+import { recountedVisits } from '../../apps/api/src/services/cards/visits';
 import { rewardExpiry } from '../../apps/api/src/services/rewards/issue';
 import { fillCard } from '../../apps/api/src/services/stamps/add';
 import { randomCode } from '../../apps/api/src/support/secrets';
@@ -75,7 +76,7 @@ function addStamp(
     statusBefore: card.status,
     createdAt: at,
   });
-  Object.assign(card, filled, { lastStampAt: at, lastVisitAt: at });
+  Object.assign(card, filled, { stampsCollected: card.stampsCollected + count });
   if (rewardsDue === 0) return;
 
   const { rewardText, stampsRequired: stampsSpent } = program;
@@ -105,6 +106,8 @@ function tellCardStory(chance: Chance, program: Program, customerId: string, vis
     joinedByStaffId: first.staffId,
     cardToken: randomCode(cardTokenLength),
     stamps: 0,
+    stampsCollected: 0,
+    servedBranchIds: [],
     status: 'active',
     lastStampAt: null,
     lastVisitAt: first.at,
@@ -169,4 +172,9 @@ export async function seedLoyalty(stage: Stage) {
     'rewards',
     stories.flatMap((story) => story.rewards),
   );
+  await stage.database
+    .updateTable('cards')
+    .set(recountedVisits)
+    .where('businessId', '=', stage.businessId)
+    .execute();
 }

@@ -46,7 +46,7 @@ function refuseToStart(reason: string): never {
   process.exit(1);
 }
 
-const isBehind = await hasPendingMigrations(context.database).catch((error: Error) =>
+const isBehind = await hasPendingMigrations(context.pool).catch((error: Error) =>
   refuseToStart(`Can't use the database at DATABASE_URL: ${error.message}`),
 );
 if (isBehind) refuseToStart('The database is behind this version. Run `npm run migrate` first.');

@@ -1,16 +1,15 @@
 import { userInfo } from 'node:os';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { namingPrepared } from './prepared';
+import { CamelCaseDialect } from './dialect';
 import type { Tables } from './tables';
 
 /** The pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
-const { builtins, getTypeParser, setTypeParser } = pg.types;
-const parseTimestamp: (value: string) => Date = getTypeParser(builtins.TIMESTAMPTZ);
-setTypeParser(builtins.TIMESTAMPTZ, (value) => parseTimestamp(value).toISOString());
+const { builtins, setTypeParser } = pg.types;
+setTypeParser(builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
 setTypeParser(builtins.DATE, (value) => value);
 setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
@@ -34,9 +33,6 @@ export function connectDatabase(connectionString: string, logger?: Logger) {
   pool.on('error', noteDrop);
   pool.on('connect', (client) => client.on('error', noteDrop));
 
-  const database: Database = new Kysely({
-    dialect: new PostgresDialect({ pool: namingPrepared(pool) }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
+  const database: Database = new Kysely({ dialect: new CamelCaseDialect(pool) });
   return { database, pool };
 }

@@ -1,8 +1,9 @@
 import { searchTerms, type Instant } from '@mohur/contract';
 import { sql, type Expression } from 'kysely';
+import type { Operand } from './operands';
 
 /** For `column = anyOf(ids)`. Unlike `in`, it takes an empty list and is one parameter at any length. */
-export const anyOf = <Value>(values: readonly Value[]) => sql<Value>`any(${values})`;
+export const anyOf = <Value>(values: Operand<readonly Value[]>) => sql<Value>`any(${values})`;
 
 /** pg would send a bare array as a PostgreSQL array. */
 export const toJson = <Value>(value: Value) => sql<Value>`${JSON.stringify(value)}`;

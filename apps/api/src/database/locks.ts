@@ -1,11 +1,14 @@
 import { sql } from 'kysely';
 import type { Database } from './connection';
+import { prepare, type Given } from './prepared';
+
+const waitForTurn = prepare((database, { subject }: Given<{ subject: string }>) =>
+  database.selectNoFrom(sql`pg_advisory_xact_lock(hashtextextended(${subject}, 0))`.as('turn')),
+);
 
 /** Makes transactions about the same subject run one after another, where there is no row to lock yet. */
 export async function takeTurn(transaction: Database, ...subject: string[]) {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${JSON.stringify(subject)}, 0))`.execute(
-    transaction,
-  );
+  await waitForTurn.one(transaction, { subject: JSON.stringify(subject) });
 }
 
 type LockableTable = 'campaigns' | 'customerGroups' | 'customers' | 'forms' | 'orders' | 'programs';

@@ -14,7 +14,9 @@ import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { listCardHistory } from '../services/cards/history';
 import { joinAtCounter } from '../services/cards/join';
-import { listCards, lookUpCard, readCard } from '../services/cards/read';
+import { listCards } from '../services/cards/list';
+import { lookUpCard } from '../services/cards/look-up';
+import { readCard } from '../services/cards/read';
 
 export function cardRoutes(api: Api, context: Context) {
   api.get('/cards', {

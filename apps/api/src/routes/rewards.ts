@@ -10,7 +10,7 @@ import {
 } from '@mohur/contract';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { listRewards } from '../services/rewards/read';
+import { listRewards } from '../services/rewards/list';
 import { redeemReward, undoRedemption } from '../services/rewards/redeem';
 
 export function rewardRoutes(api: Api, context: Context) {

@@ -1,6 +1,7 @@
+import type { Instant } from '@mohur/contract';
 import type { Context } from '../context';
 import type { Database } from '../database/connection';
-import { toJson } from '../database/expressions';
+import { prepare, type Given } from '../database/prepared';
 import type { Actor } from './access';
 import { Refusal } from './refusal';
 import { digest } from './secrets';
@@ -10,6 +11,27 @@ interface Attempt {
   /** What was asked, so that the same key with another request is told apart from a repeat. */
   request: unknown[];
 }
+
+interface Key {
+  businessId: string;
+  key: string;
+}
+
+const claimKey = prepare((database, claim: Given<Key & { fingerprint: string; createdAt: Instant }>) =>
+  database
+    .insertInto('idempotencyKeys')
+    .values(claim)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key'),
+);
+
+const keepAnswer = prepare((database, { businessId, key, answer }: Given<Key & { answer: string }>) =>
+  database
+    .updateTable('idempotencyKeys')
+    .set({ answer })
+    .where('businessId', '=', businessId)
+    .where('key', '=', key),
+);
 
 async function firstAnswer<Answer>(
   transaction: Database,
@@ -41,21 +63,16 @@ export function transactOnce<Answer>(
     if (key === undefined) return work(transaction);
 
     const fingerprint = digest(JSON.stringify([staffId, request]));
-    const claimed = await transaction
-      .insertInto('idempotencyKeys')
-      .values({ businessId, key, fingerprint, createdAt: context.clock() })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('key')
-      .executeTakeFirst();
+    const [claimed] = await claimKey.all(transaction, {
+      businessId,
+      key,
+      fingerprint,
+      createdAt: context.clock(),
+    });
     if (!claimed) return firstAnswer<Answer>(transaction, businessId, key, fingerprint);
 
     const answer = await work(transaction);
-    await transaction
-      .updateTable('idempotencyKeys')
-      .set({ answer: toJson(answer) })
-      .where('businessId', '=', businessId)
-      .where('key', '=', key)
-      .execute();
+    await keepAnswer.all(transaction, { businessId, key, answer: JSON.stringify(answer) });
     return answer;
   });
 }

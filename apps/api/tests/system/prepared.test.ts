@@ -1,21 +1,29 @@
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { prepared } from '../../src/database/prepared';
+import { prepare } from '../../src/database/prepared';
 import { createCafe, createCard, runSql, server, stamp } from '../support';
 
+const echo = prepare((database, { word }) => database.selectNoFrom(sql`${word}::text`.as('echoedWord')));
+
 describe('prepared statements', () => {
-  it('prepares a marked query once, and no other', async () => {
+  it("runs with each call's own values", async () => {
+    await echo.one(server.context.database, { word: 'one' });
+
+    expect(await echo.one(server.context.database, { word: 'two' })).toEqual({ echoedWord: 'two' });
+  });
+
+  it('prepares a statement once, and leaves other queries alone', async () => {
     const { rows } = await server.context.database.connection().execute(async (connection) => {
-      for (const value of ['one', 'two']) {
-        await sql`select ${value} as marked ${prepared}`.execute(connection);
-        await sql`select ${value} as unmarked`.execute(connection);
+      for (const word of ['one', 'two']) {
+        await echo.one(connection, { word });
+        await sql`select ${word} as echoed_once`.execute(connection);
       }
-      return sql`select statement from pg_prepared_statements where statement like '%marked%'`.execute(
+      return sql`select statement from pg_prepared_statements where statement like '%echoed%'`.execute(
         connection,
       );
     });
 
-    expect(rows).toEqual([{ statement: 'select $1 as marked /* prepared */' }]);
+    expect(rows).toEqual([{ statement: 'select $1::text as "echoed_word"' }]);
   });
 
   it('still stamps after a migration adds a column to the cards', async () => {

@@ -9,6 +9,7 @@ import { feedback } from './008-feedback';
 import { campaigns } from './009-campaigns';
 import { analytics } from './010-analytics';
 import { imports } from './011-imports';
+import { cardTotals } from './012-card-totals';
 
 /** Applied in the order of their names. One that has been released is never edited. */
 export const migrations = {
@@ -23,4 +24,5 @@ export const migrations = {
   '009-campaigns': campaigns,
   '010-analytics': analytics,
   '011-imports': imports,
+  '012-card-totals': cardTotals,
 };

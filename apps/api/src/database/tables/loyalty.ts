@@ -38,6 +38,10 @@ export interface LoyaltyTables {
     joinedByStaffId: string | null;
     cardToken: string;
     stamps: Generated<number>;
+    /** Those on the card and those spent on rewards. */
+    stampsCollected: Generated<number>;
+    /** Where it has been stamped or had a reward redeemed, in the order of its first visit to each. */
+    servedBranchIds: Generated<string[]>;
     status: Generated<CardStatus>;
     lastStampAt: Instant | null;
     lastVisitAt: Instant;

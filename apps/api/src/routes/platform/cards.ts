@@ -10,7 +10,7 @@ import {
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { joinFromPlatform } from '../../services/cards/join';
-import { listWallet } from '../../services/cards/read';
+import { listWallet } from '../../services/cards/list';
 
 export function platformCardRoutes(api: Api, context: Context) {
   api.post('/cards', {

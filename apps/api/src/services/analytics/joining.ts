@@ -4,10 +4,8 @@ import type { Tally } from './measures';
 import { earliestStart, type Scope } from './scope';
 import { periodSlices, sliceTable } from './slices';
 
-/** A card opened away from a counter belongs to the branch that first stamps it, and until then to none. */
-const cardBranch = sql`coalesce(cards.joined_branch_id, (
-  select branch_id from stamps where card_id = cards.id and undone_at is null order by created_at limit 1
-))`;
+/** A card opened away from a counter belongs to the branch that first serves it, and until then to none. */
+const cardBranch = sql`coalesce(cards.joined_branch_id, cards.served_branch_ids[1])`;
 
 /** A row for each branch, spanning both periods. An instant before the first edge gets no date. */
 function calendarTable(scope: Scope) {
@@ -27,11 +25,11 @@ export function tallyNewCustomers(scope: Scope) {
   const since = earliestStart(scope, 'previous');
   return sql<Tally>`
     with first_cards as (
-      select distinct on (customer_id) customer_id, id, joined_branch_id from cards
+      select distinct on (customer_id) customer_id, ${cardBranch} as branch_id from cards
       where business_id = ${scope.businessId} and created_at >= ${since}
       order by customer_id, created_at, id
     ), newcomers as materialized (
-      select customers.created_at, ${cardBranch} as branch_id
+      select customers.created_at, branch_id
       from customers left join first_cards cards on cards.customer_id = customers.id
       where business_id = ${scope.businessId} and customers.created_at >= ${since} and not imported
     )

@@ -2,7 +2,7 @@ import type { Analytics, AnalyticsQuery } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
-import { countExpiringSoon } from '../rewards/read';
+import { countExpiringSoon } from '../rewards/list';
 import { countInactive } from './absence';
 import { chooseInsights } from './insights';
 import { tallyNewCustomers } from './joining';

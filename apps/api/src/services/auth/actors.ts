@@ -1,7 +1,7 @@
 import type { BranchSummary } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { prepared } from '../../database/prepared';
+import { prepare, type Given } from '../../database/prepared';
 import type { Actor, Member } from '../../support/access';
 import { notFound } from '../../support/refusal';
 import { staffBranchIds } from '../staff/read';
@@ -17,18 +17,21 @@ const allBranches = sql<BranchSummary[]>`(
   ) branch
 )`.as('allBranches');
 
-/** Read on every request, so that a revocation or a sign-out bites at once. */
-export function findMember(database: Database, sessionId: string): Promise<Member | undefined> {
-  return database
+const memberOfSession = prepare((database, { sessionId }: Given<{ sessionId: string }>) =>
+  database
     .selectFrom('sessions')
     .innerJoin('staff', 'staff.id', 'sessions.staffId')
     .innerJoin('businesses', 'businesses.id', 'staff.businessId')
     .select(['sessions.id as sessionId', 'sessions.staffId', 'staff.businessId', 'staff.role'])
     .select([business, allBranches, staffBranchIds])
     .where('sessions.id', '=', sessionId)
-    .where('staff.status', '=', 'active')
-    .modifyEnd(prepared)
-    .executeTakeFirst();
+    .where('staff.status', '=', 'active'),
+);
+
+/** Read on every request, so that a revocation or a sign-out bites at once. */
+export async function findMember(database: Database, sessionId: string): Promise<Member | undefined> {
+  const [member] = await memberOfSession.all(database, { sessionId });
+  return member;
 }
 
 export async function readPlatformActor(database: Database, businessId: string): Promise<Actor> {

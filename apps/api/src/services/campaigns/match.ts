@@ -11,15 +11,23 @@ import {
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import { prepare, type Given } from '../../database/prepared';
 import { requireBranch, type Actor } from '../../support/access';
 import { isOpenAt } from '../../support/opening-hours';
 import { requireCustomer } from '../customers/read';
-import { isInAudience, type CampaignAudience } from './audience';
+import { isOpenTo, type CampaignAudience } from './eligibility';
 import { campaignBeginning, campaignBranchIds, campaignGroup, isActiveAt, isAtAnyOf } from './read';
 
 /** Where and when someone is being served. */
 interface Occasion {
   branch: BranchSummary;
+  now: Instant;
+}
+
+/** The same, as a statement takes it. */
+export interface OccasionValues {
+  businessId: string;
+  branchId: string;
   now: Instant;
 }
 
@@ -29,16 +37,19 @@ type Candidate = AppliedCampaign & CampaignAudience & Pick<Campaign, 'weekdays' 
  * The branch's active campaigns of these types, best first, as one column. A card's own query selects
  * it, so a stamp makes another round trip only while a campaign for a group is on.
  */
-export function selectCandidates(actor: Actor, types: readonly CampaignType[], { branch, now }: Occasion) {
+export function selectCandidates(
+  types: readonly CampaignType[],
+  { businessId, branchId, now }: Given<OccasionValues>,
+) {
   return sql<Candidate[]>`to_json(array(
     select json_build_object(
-      'id', id, 'type', type, 'status', 'active', 'title', title, 'body', body,
+      'id', id, 'type', type, 'title', title, 'body', body,
       'multiplier', multiplier, 'percentOff', percent_off, 'weekdays', weekdays, 'hours', hours,
       'branchIds', ${campaignBranchIds}, 'group', ${campaignGroup},
       'beginsAt', ${campaignBeginning}, 'startersListed', starters_listed
     )
     from campaigns
-    where business_id = ${actor.businessId} and ${isActiveAt(now)} and ${isAtAnyOf([branch.id])}
+    where business_id = ${businessId} and ${isActiveAt(now)} and ${isAtAnyOf(sql`array[${branchId}::uuid]`)}
       and type = any(${types}) and (type = 'offer' or coalesce(multiplier, percent_off) is not null)
     order by type, coalesce(multiplier, percent_off) desc, group_id is null, end_at, id
   ))`.as('candidates');
@@ -51,24 +62,6 @@ function isWithinHours({ weekdays, hours }: Candidate, { branch, now }: Occasion
   return isOpenAt(periods, now, branch.timezone);
 }
 
-async function keepOpenTo(
-  database: Database,
-  campaigns: Candidate[],
-  customerId: string | null,
-  now: Instant,
-) {
-  const forEveryone = campaigns.filter((campaign) => !campaign.group);
-  if (!customerId || forEveryone.length === campaigns.length) return forEveryone;
-
-  const tests = campaigns.map((campaign) => (campaign.group ? isInAudience(campaign, now) : sql`true`));
-  const { isOpen } = await database
-    .selectFrom('customers')
-    .select(sql<boolean[]>`array[${sql.join(tests)}]`.as('isOpen'))
-    .where('id', '=', customerId)
-    .executeTakeFirstOrThrow();
-  return campaigns.filter((_, position) => isOpen[position]);
-}
-
 /** Campaigns never stack: of those that match, only the best of each type applies. */
 export async function chooseBest(
   database: Database,
@@ -76,22 +69,28 @@ export async function chooseBest(
   customerId: string | null,
   occasion: Occasion,
 ): Promise<AppliedCampaign[]> {
-  const onNow = candidates.filter((campaign) => isWithinHours(campaign, occasion));
-  const matching = await keepOpenTo(database, onNow, customerId, occasion.now);
-  return matching
-    .filter((campaign) => campaign === matching.find(({ type }) => type === campaign.type))
-    .map((campaign) => appliedCampaignSchema.parse(campaign));
+  const best: AppliedCampaign[] = [];
+  for (const campaign of candidates) {
+    const isBeaten = best.some(({ type }) => type === campaign.type);
+    if (isBeaten || !isWithinHours(campaign, occasion)) continue;
+    if (await isOpenTo(database, campaign, customerId, occasion.now))
+      best.push(appliedCampaignSchema.parse(campaign));
+  }
+  return best;
 }
+
+const readDiscounts = prepare((database, given: Given<OccasionValues>) =>
+  database.selectNoFrom(selectCandidates(['discount'], given)),
+);
 
 export async function findDiscount(
   database: Database,
-  actor: Actor,
+  { businessId }: Actor,
   customerId: string | null,
   occasion: Occasion,
 ): Promise<AppliedCampaign | null> {
-  const { candidates } = await database
-    .selectNoFrom(selectCandidates(actor, ['discount'], occasion))
-    .executeTakeFirstOrThrow();
+  const { branch, now } = occasion;
+  const { candidates } = await readDiscounts.one(database, { businessId, branchId: branch.id, now });
   const [discount] = await chooseBest(database, candidates, customerId, occasion);
   return discount ?? null;
 }

@@ -4,12 +4,13 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { isoInstant } from '../../database/expressions';
 import { rowToLock } from '../../database/locks';
+import type { Operand } from '../../database/operands';
 import { requireAnyBranch, requireEveryBranch, type Actor } from '../../support/access';
 import { mapPage, newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
 
-const statusAt = (now: Instant) => sql<CampaignStatus>`case
+const statusAt = (now: Operand<Instant>) => sql<CampaignStatus>`case
   when campaigns.ended_at is not null then 'ended'
   when campaigns.published_at is null then 'draft'
   when campaigns.end_at <= ${now} then 'ended'
@@ -18,10 +19,10 @@ const statusAt = (now: Instant) => sql<CampaignStatus>`case
 end`;
 
 // The first test is there for the index, which then skips every past campaign.
-export const isActiveAt = (now: Instant) =>
+export const isActiveAt = (now: Operand<Instant>) =>
   sql<boolean>`(campaigns.end_at > ${now} and ${statusAt(now)} = 'active')`;
 
-export const isAtAnyOf = (branchIds: string[]) => sql<boolean>`exists (
+export const isAtAnyOf = (branchIds: Operand<string[]>) => sql<boolean>`exists (
   select from campaign_branches where campaign_id = campaigns.id and branch_id = any(${branchIds})
 )`;
 

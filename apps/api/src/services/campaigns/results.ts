@@ -6,7 +6,8 @@ import { anyOf } from '../../database/expressions';
 import type { Actor } from '../../support/access';
 import { addTime } from '../../support/time';
 import { runReport } from '../analytics/run';
-import { hasVisited } from '../groups/rule';
+import { hasVisit } from '../cards/visits';
+import { holdsCard } from '../groups/members';
 import { fromDeliveries } from '../pushes/read';
 import { requireCampaign, type CampaignRow } from './read';
 
@@ -20,6 +21,12 @@ async function countVisitors(database: Database, actor: Actor, campaign: Campaig
   const branchIds = campaign.branchIds.filter((branchId) => actor.branchIds.includes(branchId));
   const after = campaign.pushSentAt;
   const before = addTime(after, responseWindow);
+  const cameInTime = hasVisit(
+    ({ branchId, at }) => sql`${branchId} = any(${branchIds}) and ${at} > ${after} and ${at} < ${before}`,
+  );
+  const hasVisited = holdsCard(
+    sql`cards.business_id = ${actor.businessId} and last_visit_at > ${after} and ${cameInTime}`,
+  );
   const hasOrdered = sql`customers.id in (
     select customer_id from orders
     where customer_id is not null and branch_id = any(${branchIds}) and status <> 'cancelled'
@@ -28,7 +35,7 @@ async function countVisitors(database: Database, actor: Actor, campaign: Campaig
 
   const visitors = fromDeliveries(database, actor, campaign)
     .select(countWith('sent'))
-    .where(sql<boolean>`(${hasVisited({ branchIds, after, before })} or ${hasOrdered})`);
+    .where(sql<boolean>`(${hasVisited} or ${hasOrdered})`);
   const [counted] = await runReport(database, visitors);
   return counted?.sent ?? 0;
 }

@@ -1,28 +1,19 @@
-import {
-  campaignTypes,
-  parseCardCode,
-  type Card,
-  type CardsQuery,
-  type Instant,
-  type ListedCard,
-  type LookupInput,
-  type Page,
-  type PageQuery,
-  type Program,
-} from '@mohur/contract';
+import type { Card, Instant, Program } from '@mohur/contract';
 import { sql, type InferResult } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
-import { matchesTyped } from '../../database/expressions';
-import { prepared } from '../../database/prepared';
-import { branchesInView, requireActiveBranch, requireAnyBranch, type Actor } from '../../support/access';
-import { newestFirst, readPage } from '../../support/paging';
-import { notFound, Refusal } from '../../support/refusal';
-import { chooseBest, selectCandidates } from '../campaigns/match';
-import { customerJson, requireCustomer } from '../customers/read';
-import { programBranchIds, runsAtAny } from '../programs/read';
-import { requireRunningAt } from '../programs/rules';
+import type { OfBusiness } from '../../database/operands';
+import { prepare, type Given } from '../../database/prepared';
+import { requireAnyBranch, type Actor } from '../../support/access';
+import { notFound } from '../../support/refusal';
+import { customerJson } from '../customers/read';
+import { programBranchIds } from '../programs/read';
 import { readCardRewards } from '../rewards/read';
+
+export interface CardKey {
+  businessId: string;
+  cardId: string;
+}
 
 const program = sql<Omit<Program, 'id' | 'businessId' | 'terms' | 'createdAt'>>`json_build_object(
   'name', programs.name, 'status', programs.status, 'stampsRequired', programs.stamps_required,
@@ -30,7 +21,7 @@ const program = sql<Omit<Program, 'id' | 'businessId' | 'terms' | 'createdAt'>>`
   'branchIds', ${programBranchIds}
 )`.as('program');
 
-function selectCards(database: Database, actor: Actor) {
+export function selectCards(database: Database, { businessId }: OfBusiness) {
   return database
     .selectFrom('cards')
     .innerJoin('programs', 'programs.id', 'cards.programId')
@@ -46,7 +37,7 @@ function selectCards(database: Database, actor: Actor) {
     ])
     .select(['joinedBranchId', 'joinedByStaffId', 'lastStampAt', 'lastVisitAt', 'cards.createdAt'])
     .select([customerJson.as('customer'), program])
-    .where('cards.businessId', '=', actor.businessId)
+    .where('cards.businessId', '=', businessId)
     .where('customers.erasedAt', 'is', null);
 }
 
@@ -60,74 +51,28 @@ export async function presentCard(
   now: Instant,
 ): Promise<Card> {
   const rewards = await readCardRewards(database, actor, card.id, now);
-  return { ...card, code: `${card.customerId}:${card.cardToken}`, rewards };
+  return { code: `${card.customerId}:${card.cardToken}`, rewards, ...card };
 }
+
+const selectCard = (database: Database, key: Given<CardKey>) =>
+  selectCards(database, key).where('cards.id', '=', key.cardId);
 
 /**
  * Every change to a card or its rewards starts here. The programme is locked first, as it is when
  * it's edited, so a stamp can neither miss a new target nor deadlock with it.
  */
-export function selectLockedCard(transaction: Database, actor: Actor, cardId: string) {
-  return selectCards(transaction, actor)
-    .where('cards.id', '=', cardId)
-    .forShare('programs')
-    .forNoKeyUpdate('cards')
-    .modifyEnd(prepared);
-}
+export const selectLockedCard = (transaction: Database, key: Given<CardKey>) =>
+  selectCard(transaction, key).forShare('programs').forNoKeyUpdate('cards');
 
-export function lockCard(transaction: Database, actor: Actor, cardId: string): Promise<CardRow> {
-  return selectLockedCard(transaction, actor, cardId).executeTakeFirstOrThrow(notFound);
+const findCard = prepare(selectCard);
+const findAndLockCard = prepare(selectLockedCard);
+
+export function lockCard(transaction: Database, { businessId }: Actor, cardId: string): Promise<CardRow> {
+  return findAndLockCard.one(transaction, { businessId, cardId }, notFound);
 }
 
 export async function readCard(context: Context, actor: Actor, cardId: string): Promise<Card> {
-  const card = await selectCards(context.database, actor)
-    .where('cards.id', '=', cardId)
-    .executeTakeFirstOrThrow(notFound);
+  const card = await findCard.one(context.database, { businessId: actor.businessId, cardId }, notFound);
   requireAnyBranch(actor, card.program.branchIds);
   return presentCard(context.database, actor, card, context.clock());
-}
-
-export async function lookUpCard(context: Context, actor: Actor, input: LookupInput): Promise<Card> {
-  const occasion = { branch: requireActiveBranch(actor, input.branchId), now: context.clock() };
-  const code = parseCardCode(input.code);
-  if (!code) throw new Refusal('card_not_found');
-
-  let cards = selectCards(context.database, actor).where('cards.cardToken', '=', code.cardToken);
-  if (code.customerId) cards = cards.where('cards.customerId', '=', code.customerId);
-  const { candidates, ...card } = await cards
-    .select(selectCandidates(actor, campaignTypes, occasion))
-    .modifyEnd(prepared)
-    .executeTakeFirstOrThrow(() => new Refusal('card_not_found'));
-  requireRunningAt(card.program, input.branchId);
-
-  const [presented, campaigns] = await Promise.all([
-    presentCard(context.database, actor, card, occasion.now),
-    chooseBest(context.database, candidates, card.customerId, occasion),
-  ]);
-  return { ...presented, campaigns };
-}
-
-export function listCards(context: Context, actor: Actor, query: CardsQuery): Promise<Page<ListedCard>> {
-  const branchIds = branchesInView(actor, query.branchId);
-  let cards = selectCards(context.database, actor)
-    .where(runsAtAny('cards.programId', branchIds))
-    .where(matchesTyped('customers.searchText', query.search));
-  if (query.customerId) cards = cards.where('cards.customerId', '=', query.customerId);
-  return readPage(cards, query, newestFirst('cards.lastVisitAt'));
-}
-
-/** A customer's own wallet, codes included. */
-export async function listWallet(
-  { database, clock }: Context,
-  actor: Actor,
-  customerId: string,
-  query: PageQuery,
-): Promise<Page<Card>> {
-  await requireCustomer(database, actor, customerId);
-  const cards = selectCards(database, actor).where('cards.customerId', '=', customerId);
-  const page = await readPage(cards, query, newestFirst('cards.createdAt'));
-  return {
-    ...page,
-    items: await Promise.all(page.items.map((card) => presentCard(database, actor, card, clock()))),
-  };
 }

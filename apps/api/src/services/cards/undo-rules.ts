@@ -1,5 +1,4 @@
 import { can, type Instant } from '@mohur/contract';
-import { sql } from 'kysely';
 import { requireBranch, type Member } from '../../support/access';
 import { Refusal } from '../../support/refusal';
 import { addTime } from '../../support/time';
@@ -20,12 +19,3 @@ export function requireMayUndo(member: Member, action: CounterAction & { branchI
   requireBranch(member, action.branchId);
   if (!mayUndo(member, action, now)) throw new Refusal('undo_needs_manager');
 }
-
-const lastStampAt = sql<Instant>`(select max(created_at) from stamps where card_id = cards.id and undone_at is null)`;
-const lastRedemptionAt = sql<Instant>`(select max(used_at) from rewards where card_id = cards.id)`;
-
-/** A card's visit times as the rest of its history gives them, to set after an undo. */
-export const recountedVisits = {
-  lastStampAt,
-  lastVisitAt: sql<Instant>`greatest(cards.created_at, ${lastStampAt}, ${lastRedemptionAt})`,
-};

@@ -4,7 +4,7 @@ import { anyOf } from '../../database/expressions';
 import type { Member } from '../../support/access';
 import { notFound, Refusal } from '../../support/refusal';
 import { fromCustomers, isOwnCustomer } from '../customers/read';
-import { isPickedFor } from './rule';
+import { isPickedFor } from './members';
 
 /** Leaves in place any customer whom the member can't see. */
 export async function replacePicks(

@@ -7,7 +7,8 @@ import { alphabetically, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { runReport } from '../analytics/run';
 import { customerColumns, fromCustomers, isOwnCustomer } from '../customers/read';
-import { isPickedFor, matchesRule, type CustomerCondition } from './rule';
+import { hasWallet, isPickedFor, type CustomerCondition } from './members';
+import { matchesRule } from './rule';
 
 const sampleSize = 5;
 
@@ -42,26 +43,30 @@ export function listGroups(context: Context, actor: Actor, query: PageQuery): Pr
 }
 
 async function readMembers(context: Context, actor: Actor, isMember: CustomerCondition, most: number | null) {
-  const members = fromCustomers(context.database, actor).where(isOwnCustomer(actor)).where(isMember);
-  const [[total], customers] = await Promise.all([
-    runReport(context.database, members.select(sql<number>`count(*)`.as('count'))),
-    runReport(
-      context.database,
-      members.select(customerColumns).orderBy('displayName').orderBy('id').limit(most),
-    ),
-  ]);
-  return { count: total?.count ?? 0, customers };
+  const members = fromCustomers(context.database, actor)
+    .select([...customerColumns, sql<number>`count(*) over ()`.as('total')])
+    .where(isOwnCustomer(actor))
+    .where(isMember);
+  const customers = await runReport(
+    context.database,
+    members.orderBy('displayName').orderBy('id').limit(most),
+  );
+  return { count: customers[0]?.total ?? 0, customers };
+}
+
+function readMatches(context: Context, actor: Actor, rule: GroupRule) {
+  return readMembers(context, actor, hasWallet(actor, matchesRule(rule, context.clock())), sampleSize);
 }
 
 export function previewRule(context: Context, actor: Actor, rule: GroupRule): Promise<GroupMembers> {
   if (rule.branchId) requireBranch(actor, rule.branchId);
-  return readMembers(context, actor, matchesRule(rule, context.clock()), sampleSize);
+  return readMatches(context, actor, rule);
 }
 
 export async function readGroup(context: Context, actor: Actor, groupId: string): Promise<Group> {
   const group = await requireGroup(context.database, actor, groupId);
   const members = group.rule
-    ? await readMembers(context, actor, matchesRule(group.rule, context.clock()), sampleSize)
+    ? await readMatches(context, actor, group.rule)
     : await readMembers(context, actor, isPickedFor(groupId), null);
   return { ...group, members };
 }

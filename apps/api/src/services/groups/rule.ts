@@ -1,98 +1,63 @@
 import type { GroupRule, Instant } from '@mohur/contract';
-import { sql, type RawBuilder } from 'kysely';
-import { addTime } from '../../support/time';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import type { Operand, Operands } from '../../database/operands';
+import { hasVisit } from '../cards/visits';
 import { runsAtAny } from '../programs/read';
 
-/** A test of the `customers` row of the query that it is put in. */
-export type CustomerCondition = RawBuilder<boolean>;
+/** A test of all one customer's cards together, for the `having` of `selectHolders`. */
+export type WalletCondition = RawBuilder<boolean>;
 
-const always = sql<boolean>`true`;
+type Rule = Operands<GroupRule>;
 
-const allOf = (...conditions: RawBuilder<unknown>[]) => sql<boolean>`(${sql.join(conditions, sql` and `)})`;
-
-export const holdsCard = (condition: RawBuilder<unknown> = always) =>
-  sql<boolean>`exists (select from cards where cards.customer_id = customers.id and ${condition})`;
-
-export const isCustomerOf = (branchIds: string[]) => holdsCard(runsAtAny('cards.programId', branchIds));
-
-interface VisitFilter {
-  branchIds?: string[];
-  after?: Instant;
-  before?: Instant;
+/** What a rule asks about one card. */
+interface CardFacts {
+  hasVisited: (branchId: Expression<string>) => Expression<boolean>;
+  hasVisitedSince: (moment: Expression<Instant>) => Expression<boolean>;
+  stampsCollected: Expression<number>;
 }
 
-// A visit is what moves a card's last visit: joining, a stamp or a redemption. A `where` inside the
-// union would stop PostgreSQL from looking up one card's visits, and make it read everyone's.
-const visits = sql`(
-  select id, joined_branch_id, created_at, null::timestamptz from cards
-  union all select card_id, branch_id, created_at, undone_at from stamps
-  union all select card_id, used_branch_id, used_at, null::timestamptz from rewards
-) visits (card_id, branch_id, at, undone_at)`;
+const presentFacts: CardFacts = {
+  hasVisited: (branchId) =>
+    sql`((joined_branch_id = ${branchId}) is true or ${branchId} = any(served_branch_ids))`,
+  hasVisitedSince: (moment) => sql`last_visit_at > ${moment}`,
+  stampsCollected: sql`stamps_collected`,
+};
 
-export function hasVisited({ branchIds, after, before }: VisitFilter): CustomerCondition {
-  const fits = allOf(
-    branchIds ? sql`visits.branch_id = any(${branchIds})` : always,
-    after ? sql`visits.at > ${after}` : always,
-    before ? sql`visits.at < ${before}` : always,
-  );
-  return sql`exists (
-    select from cards join ${visits} on visits.card_id = cards.id
-    where cards.customer_id = customers.id and visits.at is not null and visits.undone_at is null and ${fits}
+/** Only a card that has been used since needs its history read. */
+function factsAt(moment: Operand<Instant>): CardFacts {
+  const isUnusedSince = sql`last_visit_at < ${moment}`;
+  const hadVisit: typeof hasVisit = (fits) =>
+    sql`(${isUnusedSince} or ${hasVisit((visit) => sql`${fits(visit)} and ${visit.at} < ${moment}`)})`;
+
+  return {
+    hasVisited: (branchId) =>
+      sql`${presentFacts.hasVisited(branchId)} and ${hadVisit((visit) => sql`${visit.branchId} = ${branchId}`)}`,
+    hasVisitedSince: (since) =>
+      sql`${presentFacts.hasVisitedSince(since)} and ${hadVisit((visit) => sql`${visit.at} > ${since}`)}`,
+    stampsCollected: sql`stamps_collected - case when ${isUnusedSince} then 0 else (
+      select coalesce(sum(count), 0) from stamps
+      where card_id = cards.id and stamps.created_at >= ${moment} and undone_at is null
+    ) end`,
+  };
+}
+
+/** A condition that isn't set is left to SQL to skip, so that every rule can share a prepared statement. */
+function testRule(rule: Rule, card: CardFacts, now: Operand<Instant>): WalletCondition {
+  const branchId = sql<string>`${rule.branchId}::uuid`;
+  const minStamps = sql`${rule.minStamps}::integer`;
+  const awaySince = sql<Instant>`${rule.inactiveDays}::integer * interval '-24 hours' + ${now}::timestamptz`;
+  return sql`(
+    (${branchId} is null or bool_or(${card.hasVisited(branchId)}))
+    and (${minStamps} is null or sum(${card.stampsCollected}) >= ${minStamps})
+    and (${rule.inactiveDays}::integer is null or not bool_or(${card.hasVisitedSince(sql`(select ${awaySince})`)}))
   )`;
 }
 
-// Every stamp is either still on its card or spent on a reward, so the history needn't be added up.
-const lifetimeStamps = sql`(
-  select sum(cards.stamps + (select coalesce(sum(stamps_spent), 0) from rewards where card_id = cards.id))
-  from cards where cards.customer_id = customers.id
-)`;
-
-const stampsSince = (moment: Instant) => sql`(
-  select coalesce(sum(count), 0) from cards join stamps on stamps.card_id = cards.id
-  where cards.customer_id = customers.id and stamps.created_at >= ${moment} and undone_at is null
-)`;
-
-function hasStayedAway(days: number, now: Instant) {
-  const recentlyUsed = sql`last_visit_at > ${addTime(now, { days: -days })}`;
-  return allOf(holdsCard(), sql`not ${holdsCard(recentlyUsed)}`);
-}
-
-export function matchesRule(
-  { branchId, minStamps, inactiveDays }: GroupRule,
-  now: Instant,
-): CustomerCondition {
-  return allOf(
-    branchId ? hasVisited({ branchIds: [branchId] }) : always,
-    minStamps ? sql`${lifetimeStamps} >= ${minStamps}` : always,
-    inactiveDays ? hasStayedAway(inactiveDays, now) : always,
-  );
-}
+export const matchesRule = (rule: Rule, now: Operand<Instant>) => testRule(rule, presentFacts, now);
 
 /** What `matchesRule` said at a past moment, worked out from the history, so no visit since can change it. */
-export function matchedRuleAt(
-  { branchId, minStamps, inactiveDays }: GroupRule,
-  moment: Instant,
-): CustomerCondition {
-  return allOf(
-    hasVisited({ branchIds: branchId ? [branchId] : undefined, before: moment }),
-    minStamps ? sql`${lifetimeStamps} - ${stampsSince(moment)} >= ${minStamps}` : always,
-    inactiveDays
-      ? sql`not ${hasVisited({ after: addTime(moment, { days: -inactiveDays }), before: moment })}`
-      : always,
-  );
-}
+export const matchedRuleAt = (rule: Rule, moment: Operand<Instant>): WalletCondition =>
+  sql`(min(cards.created_at) < ${moment} and ${testRule(rule, factsAt(moment), moment)})`;
 
-/**
- * The audience of a win-back campaign at these branches: their customers who have visited nowhere for
- * `inactiveDays`, and who once visited `branchId` if that is given.
- */
-export function isInactiveCustomerOf(
-  branchIds: string[],
-  rule: { inactiveDays: number; branchId?: string },
-  now: Instant,
-): CustomerCondition {
-  return allOf(isCustomerOf(branchIds), matchesRule(rule, now));
-}
-
-export const isPickedFor = (groupId: string) =>
-  sql<boolean>`exists (select from group_picks where group_id = ${groupId} and customer_id = customers.id)`;
+export const hasCardGoodAt = (branchIds: Operand<string[]>): WalletCondition =>
+  sql`bool_or(${runsAtAny('cards.programId', branchIds)})`;

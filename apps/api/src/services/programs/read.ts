@@ -2,6 +2,7 @@ import type { Page, Program, ProgramsQuery } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import type { Operand } from '../../database/operands';
 import { branchesInView, requireAnyBranch, type Actor } from '../../support/access';
 import { oldestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
@@ -11,7 +12,7 @@ export const programBranchIds = sql<string[]>`array(
 )`;
 
 /** Whether the programme in `column` runs at one of these branches. */
-export const runsAtAny = (column: string, branchIds: string[]) =>
+export const runsAtAny = (column: string, branchIds: Operand<string[]>) =>
   sql<boolean>`${sql.ref(column)} in (select program_id from program_branches where branch_id = any(${branchIds}))`;
 
 function selectPrograms(database: Database, actor: Actor) {

@@ -23,7 +23,9 @@ import { fromCustomers } from '../customers/read';
 const pushLifetime = { hours: 24 };
 
 function fromRecipients(database: Database, member: Member, campaign: CampaignRow, now: Instant) {
-  return fromCustomers(database, member).where(acceptsPushes).where(isInAudience(campaign, now));
+  return fromCustomers(database, member)
+    .where(acceptsPushes)
+    .where(isInAudience(member, campaign, now));
 }
 
 function languageOfDelivery(member: Member, campaign: CampaignRow) {

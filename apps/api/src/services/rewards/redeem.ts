@@ -1,12 +1,14 @@
 import type { Card, Instant, Reward } from '@mohur/contract';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import { prepare, type Given } from '../../database/prepared';
 import { requireActiveBranch, requireAnyBranch, requireBranch, type Member } from '../../support/access';
 import { transactOnce } from '../../support/idempotency';
 import { Refusal } from '../../support/refusal';
 import { recordActivity } from '../activity/record';
 import { lockCard, presentCard } from '../cards/read';
-import { recountedVisits, requireMayUndo } from '../cards/undo-rules';
+import { requireMayUndo } from '../cards/undo-rules';
+import { recountedVisits, servedAt } from '../cards/visits';
 import { requireRunningAt } from '../programs/rules';
 import { readReward } from './read';
 
@@ -16,6 +18,24 @@ async function lockReward(transaction: Database, member: Member, rewardId: strin
   const card = await lockCard(transaction, member, cardId);
   return { card, reward: await readReward(transaction, member, rewardId, now) };
 }
+
+interface Use {
+  status: 'used';
+  usedAt: Instant;
+  usedBranchId: string;
+  usedByStaffId: string;
+}
+
+const saveUse = prepare(
+  (database, { rewardId, cardId, ...use }: Given<Use & { rewardId: string; cardId: string }>) =>
+    database
+      .with('served', (query) =>
+        query.updateTable('cards').set(servedAt(use.usedBranchId, use.usedAt)).where('id', '=', cardId),
+      )
+      .updateTable('rewards')
+      .set(use)
+      .where('id', '=', rewardId),
+);
 
 export function redeemReward(
   context: Context,
@@ -36,15 +56,9 @@ export function redeemReward(
       if (reward.status === 'used') throw new Refusal('reward_used');
       if (reward.status === 'expired') throw new Refusal('reward_expired');
 
-      return transaction
-        .with('visited', (query) =>
-          query.updateTable('cards').set({ lastVisitAt: now }).where('id', '=', card.id),
-        )
-        .updateTable('rewards')
-        .set({ status: 'used', usedAt: now, usedBranchId: branchId, usedByStaffId: member.staffId })
-        .where('id', '=', rewardId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      const use: Use = { status: 'used', usedAt: now, usedBranchId: branchId, usedByStaffId: member.staffId };
+      await saveUse.all(transaction, { rewardId, cardId: card.id, ...use });
+      return { ...reward, ...use };
     },
   );
 }

@@ -7,10 +7,10 @@ import { newestFirst, readPage } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 
 /** An owner has every branch, including those added later. */
-export const staffBranchIds = sql<string[]>`case when staff.role = 'owner'
+export const staffBranchIds = sql<string[]>`to_json(case when staff.role = 'owner'
   then array(select id from branches where business_id = staff.business_id)
   else array(select branch_id from staff_branches where staff_id = staff.id)
-end`.as('branchIds');
+end)`.as('branchIds');
 
 const invitationExpired = (now: Instant) =>
   sql<boolean>`exists (select from invitations where staff_id = staff.id and expires_at <= ${now})`.as(

@@ -1,5 +1,5 @@
 import type { Card } from '@mohur/contract';
-import type { Selectable } from 'kysely';
+import { sql, type Selectable } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Tables } from '../../database/tables';
@@ -7,7 +7,8 @@ import type { Member } from '../../support/access';
 import { notFound, Refusal } from '../../support/refusal';
 import { recordActivity } from '../activity/record';
 import { lockCard, presentCard, type CardRow } from '../cards/read';
-import { recountedVisits, requireMayUndo } from '../cards/undo-rules';
+import { requireMayUndo } from '../cards/undo-rules';
+import { recountedVisits } from '../cards/visits';
 
 type Stamp = Selectable<Tables['stamps']>;
 
@@ -32,6 +33,7 @@ function restoreCard(transaction: Database, stamp: Stamp) {
   return transaction
     .updateTable('cards')
     .set({ stamps: stamp.stampsBefore, status: stamp.statusBefore, ...recountedVisits })
+    .set('stampsCollected', sql`stamps_collected - ${stamp.count}`)
     .where('id', '=', stamp.cardId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -67,7 +67,7 @@ async function giveOpeningStamps({ transaction, member, now }: Saving, people: P
   }));
   const { rows } = await sql<{ phone: string }>`
     with filled as (
-      update cards set stamps = given.stamps, status = given.status
+      update cards set stamps = given.stamps, stamps_collected = given.count, status = given.status
       from json_to_recordset(${toJson(given)})
         as given (phone text, count integer, stamps integer, status text, "rewardsDue" integer)
       where cards.customer_id = (${customerIdByPhone(member)}) and cards.program_id = ${program.id}
