@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { orderTotal, priceItem, type Instant, type OrderStatus, type Product } from '@mohur/contract';
-import { toLineRows } from '../../apps/api/src/services/orders/lines';
+import { toJson } from '../../apps/api/src/database/expressions';
 import { addTime, localDateAt } from '../../apps/api/src/support/time';
 import { createChance, type Chance } from './chance';
 import {
@@ -98,11 +98,21 @@ function inventOrder(counter: Counter, visit: Visit, localDate: string, number: 
     staffId: isOnline && kind === 'new' ? null : chance.pick(branch.staffIds),
     createdAt: timeOfStep(step),
   }));
-  return {
-    order,
-    events,
-    lines: toLineRows(order, lines).map((line) => ({ ...line, sold: status === 'done' })),
+  const ofOrder = {
+    businessId: order.businessId,
+    orderId: order.id,
+    branchId: order.branchId,
+    orderedAt: order.createdAt,
   };
+  const lineRows = lines.map(({ translatedName: name, options, ...line }, position) => ({
+    ...ofOrder,
+    ...line,
+    name,
+    options: toJson(options),
+    position,
+    sold: status === 'done',
+  }));
+  return { order, events, lines: lineRows };
 }
 
 function inventVisits({ stage: { now }, chance }: Counter, daysAgo: number, usualCount: number): Visit[] {

@@ -8,8 +8,17 @@ import type { Tables } from './tables';
 /** The pool or an open transaction. */
 export type Database = Kysely<Tables>;
 
+// Compiling our largest queries takes longer than running them.
+const sessionSettings = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
+
+/** With those settings, PostgreSQL writes `2027-03-10 19:00:05.12+00`, leaving out a fraction's last zeros. */
+function toInstant(written: string) {
+  const milliseconds = written.slice(20, -3).padEnd(3, '0').slice(0, 3);
+  return `${written.slice(0, 10)}T${written.slice(11, 19)}.${milliseconds}Z`;
+}
+
 const { builtins, setTypeParser } = pg.types;
-setTypeParser(builtins.TIMESTAMPTZ, (value) => new Date(value).toISOString());
+setTypeParser(builtins.TIMESTAMPTZ, toInstant);
 setTypeParser(builtins.DATE, (value) => value);
 setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
@@ -22,8 +31,7 @@ export function connectDatabase(connectionString: string, logger?: Logger) {
     connectionString,
     max: 20,
     connectionTimeoutMillis: 3000,
-    // Compiling our largest queries takes longer than running them.
-    options: '-c jit=off',
+    onConnect: (client) => client.query(sessionSettings),
     // Frees the cards and keys locked by a process whose machine vanished without closing its connections.
     idle_in_transaction_session_timeout: 60_000,
   });

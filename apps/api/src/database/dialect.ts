@@ -16,15 +16,19 @@ class SnakeCaseCompiler extends PostgresQueryCompiler {
   }
 }
 
-function toRow(names: string[], cells: unknown[]) {
-  return Object.fromEntries(names.map((name, position) => [name, cells[position]]));
+function toRows({ fields, rows }: pg.QueryArrayResult) {
+  const names = fields.map((field) => toCamelCase(field.name));
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  return rows.map((cells) => {
+    const row = { ...blank };
+    names.forEach((name, position) => (row[name] = cells[position]));
+    return row;
+  });
 }
 
 async function runStatement(client: pg.PoolClient, text: string, values: unknown[]) {
   const result = await client.query({ name: statementNames.get(text), text, values, rowMode: 'array' });
-  const names = result.fields.map((field) => toCamelCase(field.name));
-  const rows = result.rows.map((cells) => toRow(names, cells));
-  return { command: result.command, rowCount: result.rowCount, rows };
+  return { command: result.command, rowCount: result.rowCount, rows: toRows(result) };
 }
 
 const adapt = (pool: pg.Pool): PostgresPool => ({

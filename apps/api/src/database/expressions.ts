@@ -1,4 +1,5 @@
 import { searchTerms, type Instant } from '@mohur/contract';
+import { escapeRegExp } from 'es-toolkit';
 import { sql, type Expression } from 'kysely';
 import type { Operand } from './operands';
 
@@ -10,12 +11,16 @@ export const toJson = <Value>(value: Value) => sql<Value>`${JSON.stringify(value
 
 const containing = (spelling: string) => `%${spelling.replace(/[\\%_]/g, '\\$&')}%`;
 
+/** One pattern for all the spellings: PostgreSQL would add up the matches of several, and expect too many. */
+function containsAny(column: string, spellings: string[]) {
+  const [first = '', ...others] = spellings;
+  if (others.length === 0) return sql`${sql.ref(column)} like ${containing(first)}`;
+  return sql`${sql.ref(column)} ~ ${spellings.map(escapeRegExp).join('|')}`;
+}
+
 /** Matches a column written with `searchTextOf`. Nothing typed matches every row. */
 export function matchesTyped(column: string, typed = '') {
-  const wordMatches = searchTerms(typed).map((spellings) => {
-    const alternatives = spellings.map((spelling) => sql`${sql.ref(column)} like ${containing(spelling)}`);
-    return sql`(${sql.join(alternatives, sql` or `)})`;
-  });
+  const wordMatches = searchTerms(typed).map((spellings) => containsAny(column, spellings));
   return sql<boolean>`(${sql.join([sql`true`, ...wordMatches], sql` and `)})`;
 }
 

@@ -1,4 +1,5 @@
 import type { Instant, LocalDate, WallTime } from '@mohur/contract';
+import { memoize } from 'es-toolkit';
 import { Temporal } from 'temporal-polyfill';
 import { fieldRefusal } from './refusal';
 
@@ -16,16 +17,11 @@ export const inZone = (instant: Instant, timezone: string) =>
 export const toInstant = (moment: Temporal.ZonedDateTime): Instant =>
   new Date(moment.epochMilliseconds).toISOString();
 
-const clocks = new Map<string, Intl.DateTimeFormat>();
-
 /** Swedish writes a time as ISO does: 2027-03-10 19:00. */
-function clockOf(timeZone: string) {
-  const clock =
-    clocks.get(timeZone) ??
-    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' });
-  clocks.set(timeZone, clock);
-  return clock;
-}
+const clockOf = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'short' }),
+);
 
 /** Runs for every row of a list or an export, for which Temporal's polyfill is too slow. */
 export const wallTimeAt = (instant: Instant, timezone: string): WallTime =>

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { orderStatuses, reservationStatuses } from '@mohur/contract';
 import fc from 'fast-check';
+import { recountedVisits } from '../../src/services/cards/visits';
 import { addTime } from '../../src/support/time';
 import { server } from '../support';
 
@@ -122,6 +123,11 @@ export async function saveHistory(history, { cafe, branches, form }) {
     expiresAt,
     ...(use && { status: 'used', usedAt: use.at, usedBranchId: branchOf(use) }),
   }));
+  await server.context.database
+    .updateTable('cards')
+    .set(recountedVisits)
+    .where('programId', '=', programId)
+    .execute();
   await insert('orders', history.orders, (order, number) => ({
     ...whereAndWhen(order),
     number,

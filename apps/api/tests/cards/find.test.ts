@@ -67,11 +67,22 @@ it.each([
   expect((await cafe.staff.get('/cards', { search })).body.items).toMatchObject([{ id: card.id }]);
 });
 
-it('treats a percent sign in a search as text', async () => {
-  const cafe = await createCafe();
-  await createCard(cafe);
+it.each(['%', 'ə|', 'ə.*', 'ə(', '***ə', 'ə\\'])(
+  'treats the signs in a search for "%s" as text',
+  async (search) => {
+    const cafe = await createCafe();
+    await createCard(cafe);
 
-  expect((await cafe.staff.get('/cards', { search: '%' })).body.items).toEqual([]);
+    expect((await cafe.staff.get('/cards', { search })).body.items).toEqual([]);
+  },
+);
+
+it('finds a name of the greatest length, with four spellings in the widest letters', async () => {
+  const cafe = await createCafe();
+  const syllables = Array.from({ length: 118 }, (_, index) => String.fromCodePoint(0xac01 + index * 93));
+  const card = await createCard(cafe, { displayName: `Şə${syllables.join('')}` });
+
+  expect((await cafe.staff.get('/cards', { search: 'sha' })).body.items).toMatchObject([{ id: card.id }]);
 });
 
 it('carries no card token in a list', async () => {

@@ -71,6 +71,8 @@ it.each([
   ['/reservations', { items: [{ resourceLabel: 'T1', localStart: '2027-03-10T18:00' }] }],
   ['/groups', { items: [{ name: 'Regulars', customerIds: [expect.any(String)], campaignCount: 1 }] }],
   ['/campaigns', { items: expect.arrayContaining([expect.objectContaining({ pushSentAt: dumpedAt })]) }],
+  ['/groups/preview?minStamps=2', { count: 2 }],
+  ['/groups/preview?minStamps=6', { customers: [{ displayName: 'Rəşad Məmmədov' }] }],
   ['/forms', { items: [{ name: 'After the visit' }] }],
   ['/responses/summary', { count: 5, averageRating: 4 }],
   ['/analyses', { items: [{ themes: [{ key: 'service', count: 5 }] }] }],
@@ -94,4 +96,12 @@ it("stamps the first release's cards", async () => {
   const { body } = await stamp(cafe, await firstOf(owner, '/cards?search=rashad'));
 
   expect(body).toMatchObject({ stamp: { count: 2, bonusCount: 1 }, card: { stamps: 3 } });
+});
+
+it("knows where the first release's cards were served", async () => {
+  const [stamped] = await runSql('select card_id, branch_id from stamps where undone_at is null');
+
+  const served = await runSql("select id, served_branch_ids from cards where served_branch_ids <> '{}'");
+
+  expect(served).toEqual([{ id: stamped.card_id, served_branch_ids: [stamped.branch_id] }]);
 });

@@ -10,6 +10,7 @@ import { campaigns } from './009-campaigns';
 import { analytics } from './010-analytics';
 import { imports } from './011-imports';
 import { cardTotals } from './012-card-totals';
+import { readIndexes } from './013-read-indexes';
 
 /** Applied in the order of their names. One that has been released is never edited. */
 export const migrations = {
@@ -25,4 +26,5 @@ export const migrations = {
   '010-analytics': analytics,
   '011-imports': imports,
   '012-card-totals': cardTotals,
+  '013-read-indexes': readIndexes,
 };

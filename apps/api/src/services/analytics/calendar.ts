@@ -1,4 +1,6 @@
 import type { Instant, LocalDate } from '@mohur/contract';
+import { memoize } from 'es-toolkit';
+import { Temporal } from 'temporal-polyfill';
 import { inZone, toInstant, type Span } from '../../support/time';
 
 /** A period and the one before it, as one time zone's clocks mark them out. */
@@ -9,6 +11,14 @@ export interface Calendar {
   days: (Span & { date: LocalDate })[];
 }
 
+// Every report asks for the same recent days again, and Temporal's polyfill is slow to place them.
+const dayEndsIn = memoize((timezone: string) =>
+  memoize((date: LocalDate) => {
+    const nextDay = Temporal.PlainDate.from(date).add({ days: 1 });
+    return { nextDate: nextDay.toString(), midnight: toInstant(nextDay.toZonedDateTime(timezone)) };
+  }),
+);
+
 export function calendarOf(now: Instant, dayCount: number, timezone: string): Calendar {
   const end = inZone(now, timezone);
   const start = end.subtract({ days: dayCount });
@@ -17,12 +27,11 @@ export function calendarOf(now: Instant, dayCount: number, timezone: string): Ca
   const previous = { from: toInstant(end.subtract({ days: 2 * dayCount })), until: current.from };
 
   const days: Calendar['days'] = [];
-  let date = start.toPlainDate();
+  let date = start.toPlainDate().toString();
   let from = current.from;
   while (from < current.until) {
-    const nextDate = date.add({ days: 1 });
-    const midnight = toInstant(nextDate.toZonedDateTime(timezone));
-    days.push({ date: date.toString(), from, until: midnight < current.until ? midnight : current.until });
+    const { nextDate, midnight } = dayEndsIn(timezone)(date);
+    days.push({ date, from, until: midnight < current.until ? midnight : current.until });
     date = nextDate;
     from = midnight;
   }

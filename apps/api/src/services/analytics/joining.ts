@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { toJson } from '../../database/expressions';
-import type { Tally } from './measures';
+import { tallyUp } from './measures';
 import { earliestStart, type Scope } from './scope';
 import { periodSlices, sliceTable } from './slices';
 
@@ -23,22 +23,26 @@ function calendarTable(scope: Scope) {
 /** A customer is new on the day that they were enrolled, at the branch of their first card. */
 export function tallyNewCustomers(scope: Scope) {
   const since = earliestStart(scope, 'previous');
-  return sql<Tally>`
+  const counts = sql`
     with first_cards as (
       select distinct on (customer_id) customer_id, ${cardBranch} as branch_id from cards
       where business_id = ${scope.businessId} and created_at >= ${since}
       order by customer_id, created_at, id
-    ), newcomers as materialized (
-      select customers.created_at, branch_id
+    ), newcomers as (
+      select branch_id, array_agg(customers.created_at) as enrolments
       from customers left join first_cards cards on cards.customer_id = customers.id
       where business_id = ${scope.businessId} and customers.created_at >= ${since} and not imported
+      group by branch_id
     )
-    select branch_id, dates[width_bucket(created_at, edges)] as date, count(*) as new_customers
+    select branch_id, dates[day] as date, new_customers
     from newcomers
     join ${calendarTable(scope)} on calendar.id = coalesce(branch_id, ${scope.fallbackBranchId})
-    where created_at >= starts and created_at < ends
-    group by 1, 2
+    cross join lateral (
+      select width_bucket(enrolled_at, edges) as day, count(*) as new_customers
+      from unnest(enrolments) enrolled_at where enrolled_at >= starts and enrolled_at < ends group by 1
+    ) by_day
   `;
+  return tallyUp(['newCustomers'], counts);
 }
 
 /** The programme of each card opened in the period, but for those that came with an imported customer. */

@@ -1,40 +1,64 @@
 import type { Figures, LocalDate } from '@mohur/contract';
-import { sql } from 'kysely';
-import { countOrders, sumRevenue } from '../orders/counts';
-import { countArrivals, countNoShows, countReservations } from '../reservations/counts';
-import { countRatings, sumRatings } from '../responses/counts';
+import { sql, type Expression } from 'kysely';
+import { isOrderedIn, revenue } from '../orders/counts';
+import { arrivals, isBookedIn, noShows } from '../reservations/counts';
+import { isAnsweredIn } from '../responses/counts';
 import { countCompletedCards, countExpiries, countRedemptions } from '../rewards/counts';
 import { countStamps } from '../stamps/counts';
-import type { Scope } from './scope';
-import { daySlices, periodSlices, slice, sliceTable } from './slices';
+import type { Period } from './scope';
+import { slice, sliceTable, type Slice } from './slices';
 
 /** Each can be added up over days and branches, which a rate or an average can't. */
-export const measures = {
-  stamps: countStamps(slice.branchId, slice),
-  completedCards: countCompletedCards(slice.branchId, slice),
-  redemptions: countRedemptions(slice.branchId, slice),
-  expiredRewards: countExpiries(slice.branchId, slice),
-  orders: countOrders(slice.branchId, slice),
-  revenue: sumRevenue(slice.branchId, slice),
-  reservations: countReservations(slice.branchId, slice),
-  arrivals: countArrivals(slice.branchId, slice),
-  noShows: countNoShows(slice.branchId, slice),
-  ratings: countRatings(slice.branchId, slice),
-  ratingSum: sumRatings(slice.branchId, slice),
-};
-type SliceMeasure = keyof typeof measures;
-type MeasureName = SliceMeasure | 'newCustomers';
+type MeasureName =
+  Exclude<keyof Figures, 'noShowRate' | 'averageRating'> | 'arrivals' | 'noShows' | 'ratings' | 'ratingSum';
 
-/** Some measures of one branch on one day. The period before is one tally, without a date. */
+/** Some measures, added up for one day at all the branches, or for one branch over a period. */
 export interface Tally extends Partial<Record<MeasureName, number>> {
+  covers: 'day' | Period;
   branchId: string | null;
   date: LocalDate | null;
 }
 
-export const tally = (scope: Scope, names: SliceMeasure[]) => sql<Tally>`
-  select slice.branch_id, slice.date, ${sql.join(names.map((name) => measures[name].as(name)))}
-  from ${sliceTable([...periodSlices(scope, 'previous'), ...daySlices(scope)])}
+/** `counts` has a row for each branch and day. Its rows for the period before have no date. */
+export const tallyUp = (names: MeasureName[], counts: Expression<unknown>) => sql<Tally>`
+  select case when date is null then period else 'day' end as covers, branch_id, date,
+    ${sql.join(names.map((name) => sql`sum(${sql.id(name)})`.as(name)))}
+  from (select *, case when date is null then 'previous' else 'current' end as period from (${counts}) counts) dated
+  group by grouping sets ((period, branch_id), (period, date))
+  having grouping(branch_id) = 0 or date is not null
 `;
+
+const tallyOf = (names: MeasureName[], countsOfSlice: Expression<unknown>) => (slices: Slice[]) =>
+  tallyUp(
+    names,
+    sql`select branch_id, date, counted.* from ${sliceTable(slices)}, lateral (${countsOfSlice}) counted`,
+  );
+
+export const tallyStamps = tallyOf(['stamps'], sql`select ${countStamps(slice.branchId, slice)} as stamps`);
+
+export const tallyRewards = tallyOf(
+  ['completedCards', 'redemptions', 'expiredRewards'],
+  sql`select ${countCompletedCards(slice.branchId, slice)} as completed_cards,
+    ${countRedemptions(slice.branchId, slice)} as redemptions,
+    ${countExpiries(slice.branchId, slice)} as expired_rewards`,
+);
+
+export const tallyOrders = tallyOf(
+  ['orders', 'revenue'],
+  sql`select count(*) as orders, ${revenue} as revenue from orders where ${isOrderedIn(slice.branchId, slice)}`,
+);
+
+export const tallyReservations = tallyOf(
+  ['reservations', 'arrivals', 'noShows'],
+  sql`select count(*) as reservations, ${arrivals} as arrivals, ${noShows} as no_shows
+    from reservations where ${isBookedIn(slice.branchId, slice)}`,
+);
+
+export const tallyRatings = tallyOf(
+  ['ratings', 'ratingSum'],
+  sql`select count(mean_rating) as ratings, coalesce(sum(mean_rating), 0) as rating_sum
+    from responses where ${isAnsweredIn(slice.branchId, slice)}`,
+);
 
 export const sumOf = (tallies: Tally[], name: MeasureName) =>
   tallies.reduce((total, row) => total + (row[name] ?? 0), 0);

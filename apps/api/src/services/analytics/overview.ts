@@ -1,4 +1,5 @@
 import type { Analytics, AnalyticsQuery } from '@mohur/contract';
+import { groupBy } from 'es-toolkit';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import type { Actor } from '../../support/access';
@@ -6,17 +7,31 @@ import { countExpiringSoon } from '../rewards/list';
 import { countInactive } from './absence';
 import { chooseInsights } from './insights';
 import { tallyNewCustomers } from './joining';
-import { figuresOf, tally, type Tally } from './measures';
+import {
+  figuresOf,
+  tallyOrders,
+  tallyRatings,
+  tallyReservations,
+  tallyRewards,
+  tallyStamps,
+  type Tally,
+} from './measures';
 import { runReport } from './run';
 import { scopeOf, type Scope } from './scope';
+import { daySlices, periodSlices } from './slices';
 
 async function readTallies(database: Database, scope: Scope): Promise<Tally[]> {
+  const [previous, current] = [periodSlices(scope, 'previous'), daySlices(scope)];
+  const both = [...previous, ...current];
+  // Cut into parts of like size, which run side by side.
   const queries = [
-    tally(scope, ['stamps']),
+    tallyStamps(current),
+    tallyStamps(previous),
     tallyNewCustomers(scope),
-    tally(scope, ['orders', 'revenue']),
-    tally(scope, ['completedCards', 'redemptions', 'expiredRewards']),
-    tally(scope, ['reservations', 'arrivals', 'noShows', 'ratings', 'ratingSum']),
+    tallyOrders(both),
+    tallyRewards(both),
+    tallyReservations(both),
+    tallyRatings(both),
   ];
   return (await Promise.all(queries.map((query) => runReport(database, query)))).flat();
 }
@@ -32,13 +47,12 @@ export async function readOverview(
     readTallies(context.database, scope),
     countExpiringSoon(context, actor, query.branchId),
   ]);
-  const current = tallies.filter((row) => row.date !== null);
-  const previous = tallies.filter((row) => row.date === null);
+  const { day: days = [], current = [], previous = [] } = groupBy(tallies, (row) => row.covers);
 
   return {
     totals: figuresOf(current),
     previous: figuresOf(previous),
-    series: scope.dates.map((date) => ({ date, ...figuresOf(current.filter((row) => row.date === date)) })),
+    series: scope.dates.map((date) => ({ date, ...figuresOf(days.filter((row) => row.date === date)) })),
     branches: scope.branches.map(({ id, name }) => ({
       branchId: id,
       name,

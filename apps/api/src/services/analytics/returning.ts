@@ -14,12 +14,13 @@ interface DayCount {
 /** Customers from before the period who were stamped in it. Each counts once, on their first day back. */
 function countReturning(scope: Scope, period: Period) {
   const slices = period === 'current' ? daySlices(scope) : periodSlices(scope, period);
+  const start = earliestStart(scope, period);
   // `offset 0` keeps each slice to its own range of the index.
   return sql<DayCount>`
     with known_cards as materialized (
       select cards.id as card_id, customer_id from cards join customers on customers.id = customer_id
       where cards.business_id = ${scope.businessId} and customers.business_id = ${scope.businessId}
-        and (imported or customers.created_at < ${earliestStart(scope, period)})
+        and (imported or customers.created_at < ${start}) and last_stamp_at >= ${start}
     ), stamped_cards as (
       select card_id, min(date) as date
       from ${sliceTable(slices)},

@@ -4,7 +4,7 @@ import type { Span } from '../../support/time';
 import type { Period, Scope } from './scope';
 
 /** A stretch of time at one branch, which is one range of that branch's index. */
-interface Slice extends Span {
+export interface Slice extends Span {
   branchId: string;
   date?: LocalDate;
   offsetSeconds?: number;

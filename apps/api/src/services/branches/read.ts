@@ -6,7 +6,7 @@ import { isOpenAt } from '../../support/opening-hours';
 import { mapPage, oldestFirst, readPage } from '../../support/paging';
 
 export function presentBranch(branch: Omit<Branch, 'openNow'>, now: Instant): Branch {
-  return { ...branch, openNow: branch.active && isOpenAt(branch.hours, now, branch.timezone) };
+  return { openNow: branch.active && isOpenAt(branch.hours, now, branch.timezone), ...branch };
 }
 
 export async function readBranch(context: Context, actor: Actor, branchId: string): Promise<Branch> {

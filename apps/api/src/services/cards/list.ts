@@ -1,15 +1,17 @@
 import type { Card, CardsQuery, ListedCard, Page, PageQuery } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../context';
 import { matchesTyped } from '../../database/expressions';
 import { branchesInView, type Actor } from '../../support/access';
 import { newestFirst, readPage } from '../../support/paging';
 import { requireCustomer } from '../customers/read';
 import { runsAtAny } from '../programs/read';
-import { presentCard, selectCards } from './read';
+import { listedProgramFields, presentCard, selectCards, selectCardSummaries } from './read';
 
 export function listCards(context: Context, actor: Actor, query: CardsQuery): Promise<Page<ListedCard>> {
   const branchIds = branchesInView(actor, query.branchId);
-  let cards = selectCards(context.database, actor)
+  let cards = selectCardSummaries(context.database, actor)
+    .select(sql<ListedCard['program']>`json_build_object(${listedProgramFields})`.as('program'))
     .where(runsAtAny('cards.programId', branchIds))
     .where(matchesTyped('customers.searchText', query.search));
   if (query.customerId) cards = cards.where('cards.customerId', '=', query.customerId);

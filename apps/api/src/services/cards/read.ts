@@ -15,31 +15,28 @@ export interface CardKey {
   cardId: string;
 }
 
+export const listedProgramFields = sql`
+  'name', programs.name, 'status', programs.status,
+  'stampsRequired', programs.stamps_required, 'rewardText', programs.reward_text`;
+
 const program = sql<Omit<Program, 'id' | 'businessId' | 'terms' | 'createdAt'>>`json_build_object(
-  'name', programs.name, 'status', programs.status, 'stampsRequired', programs.stamps_required,
-  'rewardText', programs.reward_text, 'rewardValidityDays', programs.reward_validity_days,
-  'branchIds', ${programBranchIds}
+  ${listedProgramFields}, 'rewardValidityDays', programs.reward_validity_days, 'branchIds', ${programBranchIds}
 )`.as('program');
 
-export function selectCards(database: Database, { businessId }: OfBusiness) {
+/** What a list and a single card both show. */
+export function selectCardSummaries(database: Database, { businessId }: OfBusiness) {
   return database
     .selectFrom('cards')
     .innerJoin('programs', 'programs.id', 'cards.programId')
     .innerJoin('customers', 'customers.id', 'cards.customerId')
-    .select([
-      'cards.id',
-      'cards.businessId',
-      'programId',
-      'customerId',
-      'cardToken',
-      'stamps',
-      'cards.status',
-    ])
-    .select(['joinedBranchId', 'joinedByStaffId', 'lastStampAt', 'lastVisitAt', 'cards.createdAt'])
-    .select([customerJson.as('customer'), program])
+    .select(['cards.id', 'cards.businessId', 'programId', 'customerId', 'stamps', 'cards.status'])
+    .select(['lastVisitAt', 'cards.createdAt', customerJson.as('customer')])
     .where('cards.businessId', '=', businessId)
     .where('customers.erasedAt', 'is', null);
 }
+
+export const selectCards = (database: Database, business: OfBusiness) =>
+  selectCardSummaries(database, business).select(['cardToken', 'lastStampAt', program]);
 
 export type CardRow = InferResult<ReturnType<typeof selectCards>>[number];
 

@@ -2,7 +2,7 @@ import type { GroupRule, Instant } from '@mohur/contract';
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { Operand, Operands } from '../../database/operands';
 import { hasVisit } from '../cards/visits';
-import { runsAtAny } from '../programs/read';
+import { programsAt } from '../programs/read';
 
 /** A test of all one customer's cards together, for the `having` of `selectHolders`. */
 export type WalletCondition = RawBuilder<boolean>;
@@ -45,11 +45,13 @@ function factsAt(moment: Operand<Instant>): CardFacts {
 function testRule(rule: Rule, card: CardFacts, now: Operand<Instant>): WalletCondition {
   const branchId = sql<string>`${rule.branchId}::uuid`;
   const minStamps = sql`${rule.minStamps}::integer`;
-  const awaySince = sql<Instant>`${rule.inactiveDays}::integer * interval '-24 hours' + ${now}::timestamptz`;
+  const inactiveDays = sql`${rule.inactiveDays}::integer`;
+  // A subquery, so that it is worked out once and not for each card.
+  const awaySince = sql<Instant>`(select ${now}::timestamptz - ${inactiveDays} * interval '24 hours')`;
   return sql`(
     (${branchId} is null or bool_or(${card.hasVisited(branchId)}))
     and (${minStamps} is null or sum(${card.stampsCollected}) >= ${minStamps})
-    and (${rule.inactiveDays}::integer is null or not bool_or(${card.hasVisitedSince(sql`(select ${awaySince})`)}))
+    and (${inactiveDays} is null or not bool_or(${card.hasVisitedSince(awaySince)}))
   )`;
 }
 
@@ -60,4 +62,4 @@ export const matchedRuleAt = (rule: Rule, moment: Operand<Instant>): WalletCondi
   sql`(min(cards.created_at) < ${moment} and ${testRule(rule, factsAt(moment), moment)})`;
 
 export const hasCardGoodAt = (branchIds: Operand<string[]>): WalletCondition =>
-  sql`bool_or(${runsAtAny('cards.programId', branchIds)})`;
+  sql`bool_or(program_id = any(array(${programsAt(branchIds)} group by program_id)))`;

@@ -3,18 +3,19 @@ import { sql, type InferResult, type NotNull } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
+import type { OfBusiness, Operand } from '../../database/operands';
 import { branchesInView, requireAnyBranch, type Actor } from '../../support/access';
 import { mapPage, oldestFirst, readPage, type Ordering } from '../../support/paging';
 import { notFound } from '../../support/refusal';
 import { optionalImageUrl } from '../images/references';
 
-const productBranchIds = sql<string[]>`array(
+const productBranchIds = sql<string[]>`to_json(array(
   select branch_id from product_branches where product_id = products.id order by branch_id
-)`;
+))`;
 
-const soldOutBranchIds = (now: Instant) => sql<string[]>`array(
+const soldOutBranchIds = (now: Operand<Instant>) => sql<string[]>`to_json(array(
   select branch_id from product_branches where product_id = products.id and sold_out_until > ${now}
-)`;
+))`;
 
 /** At that branch, or without one at any of the actor's. */
 function isOfferedAt(actor: Actor, branchId: string | undefined) {
@@ -22,12 +23,16 @@ function isOfferedAt(actor: Actor, branchId: string | undefined) {
   return sql<boolean>`products.id in (select product_id from product_branches where branch_id = any(${branchIds}))`;
 }
 
-export function selectProductsWithDeleted(database: Database, actor: Actor, now: Instant) {
+export function selectProductsWithDeleted(
+  database: Database,
+  { businessId }: OfBusiness,
+  now: Operand<Instant>,
+) {
   return database
     .selectFrom('products')
     .select(['id', 'categoryId', 'name', 'description', 'price', 'imageId', 'available', 'optionGroups'])
     .select([productBranchIds.as('branchIds'), soldOutBranchIds(now).as('soldOutBranchIds')])
-    .where('businessId', '=', actor.businessId);
+    .where('businessId', '=', businessId);
 }
 
 function selectProducts(database: Database, actor: Actor, now: Instant) {
@@ -40,9 +45,9 @@ type ProductRow = InferResult<ReturnType<typeof selectProducts>>[number];
 
 function presentProduct(context: Context, actor: Actor, product: ProductRow): Product {
   return {
-    ...product,
     currency: actor.business.currency,
     imageUrl: optionalImageUrl(context, product.imageId),
+    ...product,
   };
 }
 

@@ -11,7 +11,7 @@ import type { Context } from '../../context';
 import { isoInstant } from '../../database/expressions';
 import type { Operand, SpanOperand } from '../../database/operands';
 import { requireBranch, type Actor } from '../../support/access';
-import { addTime, localDateAt, localDaySpan } from '../../support/time';
+import { localDateAt, localDaySpan } from '../../support/time';
 
 /** What every count of orders means: placed at the branch in the span, and not cancelled. */
 export const isOrderedIn = (branchId: Operand<string>, { from, until }: SpanOperand) => sql<boolean>`(
@@ -21,19 +21,18 @@ export const isOrderedIn = (branchId: Operand<string>, { from, until }: SpanOper
 export const countOrders = (branchId: Operand<string>, span: SpanOperand) =>
   sql<number>`(select count(*) from orders where ${isOrderedIn(branchId, span)})`;
 
-/** Done orders, by when they were placed. */
-export const sumRevenue = (branchId: Operand<string>, span: SpanOperand) => sql<number>`(
-  select coalesce(sum(total), 0) from orders where ${isOrderedIn(branchId, span)} and status = 'done'
-)`;
+/** Of the orders counted. So revenue is that of done orders, by when they were placed. */
+export const revenue = sql<number>`coalesce(sum(total) filter (where status = 'done'), 0)`;
 
 /** The day's latest order is part of the revision, because one may open and end between two polls. */
-export const orderQueue = (branchId: string, now: Instant) => sql<Queue>`(
+export const orderQueue = (branchId: Operand<string>, now: Operand<Instant>) => sql<Queue>`(
   select json_build_object(
     'count', count(*) filter (where status = 'new'),
     'latestArrivalAt', ${isoInstant(sql`max(created_at) filter (where status = 'new' and source = 'online')`)},
     'revision', md5(concat(
       string_agg(concat(id, status, version), '' order by id),
-      (select max(created_at) from orders where branch_id = ${branchId} and created_at > ${addTime(now, { days: -1 })})
+      (select max(created_at) from orders where branch_id = ${branchId}
+        and created_at > ${now}::timestamptz - interval '24 hours')
     ))
   )
   from orders where branch_id = ${branchId} and status in ('new', 'in_progress', 'ready')

@@ -6,7 +6,7 @@ import { Refusal } from '../../support/refusal';
 import { findDiscount } from '../campaigns/match';
 import { requireHeldCustomer } from '../customers/hold';
 import { recordOrderEvent } from './history';
-import { priceBasket, toLineRows } from './lines';
+import { priceBasket, saveLines } from './lines';
 import { lockOrder, readOrder } from './read';
 
 /** An order keeps its discount. Another customer gets the one that was on for them when it was placed. */
@@ -39,7 +39,7 @@ export function editOrder(
     const campaign = await discountFor(transaction, member, order, customerId);
 
     await transaction.deleteFrom('orderLines').where('orderId', '=', orderId).execute();
-    await transaction.insertInto('orderLines').values(toLineRows(order, lines)).execute();
+    await saveLines(transaction, orderId, lines);
     await transaction
       .updateTable('orders')
       .set({

@@ -6,13 +6,14 @@ import {
   toWantedItem,
   type ErrorCode,
   type Instant,
-  type Order,
   type PricedLine,
   type Product,
   type WantedItem,
 } from '@mohur/contract';
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection';
-import { anyOf, toJson } from '../../database/expressions';
+import { anyOf } from '../../database/expressions';
+import { prepare, type Given } from '../../database/prepared';
 import type { Actor } from '../../support/access';
 import { inMainLanguage } from '../../support/languages';
 import { notFound, Refusal } from '../../support/refusal';
@@ -30,6 +31,11 @@ function refuseByName(code: ErrorCode, actor: Actor, product: Pick<Product, 'id'
   return new Refusal(code, { details: { name, productId: product.id } });
 }
 
+const findProducts = prepare(
+  (database, given: Given<{ businessId: string; productIds: string[]; now: Instant }>) =>
+    selectProductsWithDeleted(database, given, given.now).where('id', '=', anyOf(given.productIds)),
+);
+
 /** A product that is no longer on sale may stay in an order, but no more of it can be added. */
 export async function priceBasket(
   transaction: Database,
@@ -37,9 +43,8 @@ export async function priceBasket(
   { branchId, items, agreed = [] }: Basket,
   now: Instant,
 ): Promise<PricedLine[]> {
-  const products = await selectProductsWithDeleted(transaction, actor, now)
-    .where('id', '=', anyOf(items.map((item) => item.productId)))
-    .execute();
+  const productIds = items.map((item) => item.productId);
+  const products = await findProducts.all(transaction, { businessId: actor.businessId, productIds, now });
 
   const priced = items.map((item) => {
     const product = products.find(({ id }) => id === item.productId);
@@ -59,21 +64,32 @@ export async function priceBasket(
   return lines;
 }
 
-export function toLineRows(
-  order: Pick<Order, 'id' | 'businessId' | 'branchId' | 'createdAt'>,
-  lines: PricedLine[],
-) {
-  return lines.map(({ productId, translatedName, options, qty, unitPrice, note }, position) => ({
-    businessId: order.businessId,
-    orderId: order.id,
-    branchId: order.branchId,
-    orderedAt: order.createdAt,
-    position,
-    productId,
-    name: translatedName,
-    options: toJson(options),
-    qty,
-    unitPrice,
-    note,
-  }));
+const insertLines = prepare((database, { orderId, lines }: Given<{ orderId: string; lines: string }>) =>
+  database
+    .insertInto('orderLines')
+    .columns([
+      'businessId',
+      'orderId',
+      'branchId',
+      'orderedAt',
+      'position',
+      'productId',
+      'name',
+      'options',
+      'qty',
+      'unitPrice',
+      'note',
+    ]).expression(sql`
+      select business_id, id, branch_id, created_at, line.*
+      from orders, json_to_recordset(${lines}) as line (
+        position integer, "productId" uuid, "translatedName" jsonb, options jsonb,
+        qty integer, "unitPrice" bigint, note text
+      )
+      where id = ${orderId}
+    `),
+);
+
+export async function saveLines(transaction: Database, orderId: string, lines: PricedLine[]) {
+  const numbered = lines.map((line, position) => ({ position, ...line }));
+  await insertLines.all(transaction, { orderId, lines: JSON.stringify(numbered) });
 }

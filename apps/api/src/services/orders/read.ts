@@ -15,6 +15,8 @@ import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { anyOf, isoInstant } from '../../database/expressions';
 import { rowToLock } from '../../database/locks';
+import type { OfBusiness } from '../../database/operands';
+import { prepare, type Given } from '../../database/prepared';
 import { requireBranch, type Actor } from '../../support/access';
 import { inMainLanguage } from '../../support/languages';
 import { mapPage, newestFirst, oldestFirst, readPage } from '../../support/paging';
@@ -56,26 +58,43 @@ const loyalty = sql<Order['loyalty']>`(
   order by cards.last_visit_at desc nulls last, programs.created_at limit 1
 )`.as('loyalty');
 
-function selectOrders(database: Database, actor: Actor) {
+function selectOrders(database: Database, { businessId }: OfBusiness) {
   return database
     .selectFrom('orders')
-    .selectAll()
+    .select([
+      'id',
+      'businessId',
+      'branchId',
+      'customerId',
+      'number',
+      'source',
+      'tableLabel',
+      'note',
+      'version',
+    ])
+    .select([
+      'total',
+      'discount',
+      'currency',
+      'status',
+      'cancelReason',
+      'expectedReadyAt',
+      'createdAt',
+      'updatedAt',
+    ])
     .select([lines, customer, campaign])
-    .where('businessId', '=', actor.businessId);
+    .where('businessId', '=', businessId);
 }
 
 type OrderRow = InferResult<ReturnType<typeof selectOrders>>[number];
 
-function presentOrder(actor: Actor, { lines: orderLines, ...order }: OrderRow): ListedOrder {
+function presentOrder(actor: Actor, order: OrderRow): ListedOrder {
   const { timezone } = requireBranch(actor, order.branchId);
   return {
-    ...order,
     localCreatedAt: wallTimeAt(order.createdAt, timezone),
     localExpectedReadyAt: order.expectedReadyAt && wallTimeAt(order.expectedReadyAt, timezone),
-    items: orderLines.map((line) => ({
-      ...line,
-      name: inMainLanguage(actor, line.translatedName),
-    })),
+    items: order.lines.map((line) => ({ name: inMainLanguage(actor, line.translatedName), ...line })),
+    ...order,
   };
 }
 
@@ -83,11 +102,12 @@ function presentPage(actor: Actor, page: Page<OrderRow>): Page<ListedOrder> {
   return mapPage(page, (order) => presentOrder(actor, order));
 }
 
+const findOrder = prepare((database, given: Given<{ businessId: string; orderId: string }>) =>
+  selectOrders(database, given).select([history, loyalty]).where('id', '=', given.orderId),
+);
+
 export async function readOrder(database: Database, actor: Actor, orderId: string): Promise<Order> {
-  const order = await selectOrders(database, actor)
-    .select([history, loyalty])
-    .where('id', '=', orderId)
-    .executeTakeFirstOrThrow(notFound);
+  const order = await findOrder.one(database, { businessId: actor.businessId, orderId }, notFound);
   const { timezone } = requireBranch(actor, order.branchId);
   return {
     ...presentOrder(actor, order),

@@ -11,9 +11,12 @@ export const programBranchIds = sql<string[]>`array(
   select branch_id from program_branches where program_id = programs.id order by branch_id
 )`;
 
+export const programsAt = (branchIds: Operand<string[]>) =>
+  sql`select program_id from program_branches where branch_id = any(${branchIds})`;
+
 /** Whether the programme in `column` runs at one of these branches. */
 export const runsAtAny = (column: string, branchIds: Operand<string[]>) =>
-  sql<boolean>`${sql.ref(column)} in (select program_id from program_branches where branch_id = any(${branchIds}))`;
+  sql<boolean>`${sql.ref(column)} in (${programsAt(branchIds)})`;
 
 function selectPrograms(database: Database, actor: Actor) {
   return database

@@ -46,12 +46,12 @@ export function presentReservation(actor: Actor, row: ReservationRow, now: Insta
   const { businessId, searchText, labelKey, startAt, endAt, ...shown } = row;
   const { timezone } = requireBranch(actor, row.branchId);
   return {
-    ...shown,
     start: startAt,
     end: endAt,
     localStart: wallTimeAt(startAt, timezone),
     localEnd: wallTimeAt(endAt, timezone),
     hasStarted: startAt <= now,
+    ...shown,
   };
 }
 

@@ -52,6 +52,6 @@ export function withWording(answers: StoredAnswer[], questions: Question[]): Fee
     const answer = answers.find(({ questionId }) => questionId === id);
     if (!answer) return [];
     const chosen = options?.find((option) => option.id === answer.value);
-    return { ...answer, label, optionLabel: chosen && optionLabel(chosen) };
+    return { label, optionLabel: chosen && optionLabel(chosen), ...answer };
   });
 }

@@ -51,9 +51,9 @@ export async function readResponsePage(
 
   const page = await readPage(rows, query, newestFirst('responses.createdAt'));
   return mapPage(page, ({ questions, timezone, ...response }) => ({
+    localCreatedAt: wallTimeAt(response.createdAt, timezone),
     ...response,
     answers: withWording(response.answers, questions),
-    localCreatedAt: wallTimeAt(response.createdAt, timezone),
   }));
 }
 

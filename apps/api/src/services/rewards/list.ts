@@ -4,6 +4,7 @@ import {
   type ListedReward,
   type Page,
   type RewardsQuery,
+  type RewardStatus,
 } from '@mohur/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../context';
@@ -19,15 +20,20 @@ const isEarnedAt = (branchIds: string[]) => sql<boolean>`earned_branch_id = any(
 const isAboutToExpire = (now: Instant) =>
   sql<boolean>`(used_at is null and expires_at > ${now} and expires_at <= ${addTime(now, { days: expiryNoticeDays })})`;
 
+/** A reward has a time of use exactly when it's used. The indexes go by its times, and not its status. */
+function hasStatus(status: RewardStatus, now: Instant) {
+  if (status === 'used') return sql<boolean>`used_at is not null`;
+  const mayHaveIt = status === 'expired' ? sql`expires_at <= ${now}` : sql`true`;
+  return sql<boolean>`(used_at is null and ${mayHaveIt} and ${statusAt(now)} = ${status})`;
+}
+
 function selectListedRewards(database: Database, actor: Actor, filter: Partial<RewardsQuery>, now: Instant) {
   let rewards = selectRewards(database, actor, now)
     .innerJoin('customers', 'customers.id', 'rewards.customerId')
     .select(['customers.displayName as customerName', 'customers.phone as customerPhone'])
     .where('customers.erasedAt', 'is', null)
     .where(runsAtAny('rewards.programId', actor.branchIds));
-  // A reward has a time of use exactly when it's used, and the index that orders them is on that time.
-  if (filter.status === 'used') rewards = rewards.where('usedAt', 'is not', null);
-  else if (filter.status) rewards = rewards.where(statusAt(now), '=', filter.status);
+  if (filter.status) rewards = rewards.where(hasStatus(filter.status, now));
   if (filter.branchId) rewards = rewards.where(isEarnedAt([requireBranch(actor, filter.branchId).id]));
   if (filter.expiringSoon) rewards = rewards.where(isEarnedAt(actor.branchIds)).where(isAboutToExpire(now));
   return rewards;
