@@ -165,6 +165,18 @@ describe("scanning a card again after its stamp's answer was lost", () => {
     expect((await readCard(cafe, card)).stamps).toBe(1);
   });
 
+  it('stamps once even if the app was restarted in between', async () => {
+    const { cafe, card, phone } = await loseStampAnswer();
+    await phone.restart('/scan');
+    await screen.findByText("Point at the customer's QR code");
+
+    await phone.showToCamera(card.code);
+    await tap('Try again');
+
+    await screen.findByText('Stamp added · 1/5');
+    expect((await readCard(cafe, card)).stamps).toBe(1);
+  });
+
   it('gives a later visit its own stamp', async () => {
     const { card, phone } = await loseStampAnswer();
     skipMinutes(11);

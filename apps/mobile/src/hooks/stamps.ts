@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { api } from '../lib/api/client';
 import { refusalOf } from '../lib/api/failures';
-import { useStampAttempts, type StampAttempt } from '../stores/stamp-attempts';
+import { setStampAttempt, useStampAttempts, type StampAttempt } from '../stores/stamp-attempts';
 import { cardPath, keepCard } from './cards';
 import { useAction } from './requests';
 
@@ -12,9 +12,9 @@ const sameVisitMilliseconds = 10 * 60 * 1000;
 
 async function send(attempt: StampAttempt) {
   const { input, key } = attempt;
-  const settle = () => useStampAttempts.setState({ [input.cardId]: undefined });
+  const settle = () => void setStampAttempt(input.cardId, undefined);
 
-  useStampAttempts.setState({ [input.cardId]: attempt });
+  await setStampAttempt(input.cardId, attempt);
   try {
     const result = await api.post<StampResult>('/stamps', input, key);
     settle();

@@ -10,6 +10,7 @@ import { http } from '../lib/api/client';
 import { useDevice, type Device } from '../lib/device';
 import { restoreSession } from '../lib/session';
 import { usePreferences } from '../stores/preferences';
+import { restoreStampAttempts } from '../stores/stamp-attempts';
 
 const bundledFonts = {
   PlusJakartaSans_400Regular,
@@ -26,6 +27,7 @@ async function start(device: Device) {
   await Promise.all([
     loadAsync(bundledFonts),
     usePreferences.persist.rehydrate(),
+    restoreStampAttempts(),
     restoreSession(device.tokenStorage),
   ]);
 }

@@ -2,7 +2,7 @@ import { membershipSchema, type Membership, type SignedIn, type Tokens } from '@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { answerQuestion } from '../stores/confirmation';
 import { useSession, type SessionEnding } from '../stores/session';
-import { useStampAttempts } from '../stores/stamp-attempts';
+import { forgetStampAttempts } from '../stores/stamp-attempts';
 import { hideToast } from '../stores/toast';
 import { queryClient } from './api/query-client';
 import { storedCache } from './api/stored-cache';
@@ -56,8 +56,12 @@ export async function beginSession({ accessToken, refreshToken, ...membership }:
 export async function endSession(status: SessionEnding) {
   sessionNumber += 1;
   useSession.setState({ status, returnTo: '/' });
-  useStampAttempts.setState({}, true);
   answerQuestion(false);
   hideToast();
-  await Promise.all([keepTokens(null), removeStored(membershipKey), clearCachedData()]);
+  await Promise.all([
+    keepTokens(null),
+    removeStored(membershipKey),
+    forgetStampAttempts(),
+    clearCachedData(),
+  ]);
 }
