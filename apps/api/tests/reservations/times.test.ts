@@ -1,5 +1,13 @@
-import { expect, it } from 'vitest';
-import { between, clock, createCafe, createReservation, readReservationDay, reserve } from '../support';
+import { describe, expect, it } from 'vitest';
+import {
+  between,
+  bodyOf,
+  clock,
+  createCafe,
+  createReservation,
+  readReservationDay,
+  reserve,
+} from '../support';
 
 it.each([
   ['Asia/Baku', '2027-03-10', '15:00'],
@@ -47,4 +55,33 @@ it("tells the phone the branch's today and time", async () => {
   clock.set('2027-03-10T20:30:00Z');
 
   expect(await readReservationDay(cafe)).toMatchObject({ date: '2027-03-11', localNow: '2027-03-11T00:30' });
+});
+
+describe('after a branch moves from Baku to London time', () => {
+  async function readAfterMove(cafe, reservation) {
+    await bodyOf(cafe.owner.patch(`/branches/${cafe.branch.id}`, { timezone: 'Europe/London' }));
+    return bodyOf(cafe.owner.get(`/reservations/${reservation.id}`));
+  }
+
+  it('a coming reservation keeps its time on the clock', async () => {
+    const cafe = await createCafe();
+    const reservation = await createReservation(cafe, between('19:00', '21:00'));
+
+    expect(await readAfterMove(cafe, reservation)).toMatchObject(between('19:00', '21:00'));
+  });
+
+  it('a past reservation keeps its instants', async () => {
+    const cafe = await createCafe();
+    const { id, start, end } = await createReservation(cafe);
+    clock.advance({ days: 2 });
+
+    expect(await readAfterMove(cafe, { id })).toMatchObject({ start, end });
+  });
+
+  it('a start that London skips moves forward, and stays before its end', async () => {
+    const cafe = await createCafe();
+    const reservation = await createReservation(cafe, between('01:45', '02:15', '2027-03-28'));
+
+    expect(await readAfterMove(cafe, reservation)).toMatchObject(between('02:45', '02:46', '2027-03-28'));
+  });
 });

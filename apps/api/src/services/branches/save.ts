@@ -4,6 +4,7 @@ import { toJson } from '../../database/expressions';
 import { requireBranch, type Member } from '../../support/access';
 import { requireRoomFor } from '../../support/limits';
 import { changesBetween, recordActivity, recordChanges, unquotedChangesBetween } from '../activity/record';
+import { keepPromisedTimes } from '../reservations/rezone';
 import { presentBranch } from './read';
 import { requireTimeZone } from './time-zones';
 
@@ -55,6 +56,8 @@ export async function updateBranch(
       .executeTakeFirstOrThrow();
 
     const now = context.clock();
+    if (after.timezone !== before.timezone)
+      await keepPromisedTimes(transaction, branchId, { from: before.timezone, to: after.timezone }, now);
     await recordChanges(transaction, member, {
       action: 'branch_changed',
       subject: after.name,
