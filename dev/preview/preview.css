@@ -9,6 +9,12 @@ textarea {
   overflow: clip;
 }
 
+/* On a phone a covered screen keeps its size. Without one, its list would take every row to be in view. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .clock-picker {
   padding: 12px;
   border: 0;
