@@ -4,10 +4,12 @@ import { mailUnansweredOrders } from '../services/orders/unanswered-mail';
 import { deliverPushBatch, resumePushes } from '../services/pushes/deliver';
 import { expireRewards } from '../services/rewards/expire';
 import { mailInvitation } from '../services/staff/invitations';
+import { addUpStampHours } from '../services/stamps/hours';
 import { cleanUp } from './clean-up';
 import { recoverJobs } from './recover';
 
 export const jobs = {
+  addUpStampHours,
   cleanUp,
   deliverPushBatch,
   expireRewards,
@@ -21,6 +23,7 @@ export const jobs = {
 
 /** Cron patterns, in UTC, for the jobs that run by themselves. */
 export const schedule: Partial<Record<keyof typeof jobs, string>> = {
+  addUpStampHours: '7 * * * *',
   cleanUp: '17 * * * *',
   expireRewards: '* * * * *',
   findUnansweredOrders: '* * * * *',

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { addBranch, clock, createCafe, createForm, readAnalytics } from '../support';
+import { addUpStampHours } from '../../src/services/stamps/hours';
+import { addBranch, clock, createCafe, createForm, readAnalytics, server } from '../support';
 import { randomHistory, saveHistory, zones } from './random-history';
 
 // The count below compares what each branch's clock read, by Intl, and shares no code with the server.
@@ -44,10 +45,14 @@ function countReturningNaively(history, counts, isOld) {
 }
 
 /** Saves the history, and tells which of its events a report of `days`, at one branch or all, covers. */
-async function stage({ history, days, onlyBranch }) {
+async function stage({ history, days, onlyBranch, jobRanDaysAgo }) {
   const cafe = await createCafe();
   const branches = await Promise.all(zones.map((zone) => addBranch(cafe.business, zone, zone)));
   await saveHistory(history, { cafe, branches, form: await createForm(cafe) });
+  for (const daysAgo of jobRanDaysAgo) {
+    clock.set(Date.parse(history.now) - daysAgo * 86_400_000);
+    await addUpStampHours(server.context);
+  }
   clock.set(history.now);
 
   const query = onlyBranch === null ? { days } : { days, branchId: branches[onlyBranch].id };
@@ -70,6 +75,7 @@ async function stage({ history, days, onlyBranch }) {
 const scenario = fc.record({
   history: randomHistory,
   days: fc.constantFrom(7, 30, 90),
+  jobRanDaysAgo: fc.subarray([100, 20, 0]),
   onlyBranch: fc.option(fc.nat({ max: zones.length - 1 }), { freq: 2 }),
 });
 

@@ -8,9 +8,6 @@ drop index customers_by_arrival;
 create index customers_by_arrival on customers (business_id, created_at) include (id, imported);
 create index cards_by_opening on cards (business_id, created_at);
 
--- Half the size of stamps_by_branch, for the counts that need neither the card nor the member.
-create index stamps_counted on stamps (branch_id, created_at) include (count) where undone_at is null;
-
 create index rewards_unused_by_issue on rewards (business_id, issued_at, id, expires_at) where used_at is null;
 
 -- With the default sample, PostgreSQL can take a rare name for a common one, and walk every row to find it.

@@ -11,6 +11,7 @@ import { analytics } from './010-analytics';
 import { imports } from './011-imports';
 import { cardTotals } from './012-card-totals';
 import { readIndexes } from './013-read-indexes';
+import { stampHours } from './014-stamp-hours';
 
 /** Applied in the order of their names. One that has been released is never edited. */
 export const migrations = {
@@ -27,4 +28,5 @@ export const migrations = {
   '011-imports': imports,
   '012-card-totals': cardTotals,
   '013-read-indexes': readIndexes,
+  '014-stamp-hours': stampHours,
 };

@@ -4,7 +4,7 @@ import { isOrderedIn, revenue } from '../orders/counts';
 import { arrivals, isBookedIn, noShows } from '../reservations/counts';
 import { isAnsweredIn } from '../responses/counts';
 import { countCompletedCards, countExpiries, countRedemptions } from '../rewards/counts';
-import { countStamps } from '../stamps/counts';
+import { countStampsByHours } from '../stamps/hours';
 import type { Period } from './scope';
 import { slice, sliceTable, type Slice } from './slices';
 
@@ -34,7 +34,10 @@ const tallyOf = (names: MeasureName[], countsOfSlice: Expression<unknown>) => (s
     sql`select branch_id, date, counted.* from ${sliceTable(slices)}, lateral (${countsOfSlice}) counted`,
   );
 
-export const tallyStamps = tallyOf(['stamps'], sql`select ${countStamps(slice.branchId, slice)} as stamps`);
+export const tallyStamps = tallyOf(
+  ['stamps'],
+  sql`select ${countStampsByHours(slice.branchId, slice)} as stamps`,
+);
 
 export const tallyRewards = tallyOf(
   ['completedCards', 'redemptions', 'expiredRewards'],

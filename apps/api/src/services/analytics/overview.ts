@@ -21,17 +21,13 @@ import { scopeOf, type Scope } from './scope';
 import { daySlices, periodSlices } from './slices';
 
 async function readTallies(database: Database, scope: Scope): Promise<Tally[]> {
-  const [previous, current] = [periodSlices(scope, 'previous'), daySlices(scope)];
-  const both = [...previous, ...current];
-  // Cut into parts of like size, which run side by side.
+  const slices = [...periodSlices(scope, 'previous'), ...daySlices(scope)];
+  // The slowest first, so that the lanes end together.
   const queries = [
-    tallyStamps(current),
-    tallyStamps(previous),
     tallyNewCustomers(scope),
-    tallyOrders(both),
-    tallyRewards(both),
-    tallyReservations(both),
-    tallyRatings(both),
+    ...[tallyOrders, tallyRewards, tallyStamps, tallyReservations, tallyRatings].map((tally) =>
+      tally(slices),
+    ),
   ];
   return (await Promise.all(queries.map((query) => runReport(database, query)))).flat();
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../context';
 import type { Database } from '../../database/connection';
 import { matchesTyped } from '../../database/expressions';
+import type { OfBusiness } from '../../database/operands';
 import type { Actor } from '../../support/access';
 import { alphabetically, readPage } from '../../support/paging';
 import { notFound, Refusal } from '../../support/refusal';
@@ -23,6 +24,11 @@ export function isOwnCustomer(actor: Actor) {
     select from cards where cards.customer_id = customers.id and ${runsAtAny('cards.programId', actor.branchIds)}
   )`;
 }
+
+/** For a query that has no other need of the customer's row. */
+export const isNotErased = ({ businessId }: OfBusiness, customerColumn: string) => sql<boolean>`
+  ${sql.ref(customerColumn)} not in (select id from customers where business_id = ${businessId} and erased_at is not null)
+`;
 
 export function fromCustomers(database: Database, actor: Actor) {
   return database

@@ -1,5 +1,6 @@
 import { sql, type Expression, type RawBuilder } from 'kysely';
 import type { OfBusiness, Operand } from '../../database/operands';
+import { isNotErased } from '../customers/read';
 import { runsAtAny } from '../programs/read';
 import type { WalletCondition } from './rule';
 
@@ -8,9 +9,7 @@ export type CustomerCondition = RawBuilder<boolean>;
 
 /** A query's clauses from `from` on: a row for each customer whose cards pass, and who isn't erased. */
 export const fromWallets = ({ businessId }: OfBusiness, condition: WalletCondition) => sql`
-  from cards
-  where business_id = ${businessId}
-    and customer_id not in (select id from customers where business_id = ${businessId} and erased_at is not null)
+  from cards where business_id = ${businessId} and ${isNotErased({ businessId }, 'cards.customerId')}
   group by customer_id having ${condition}
 `;
 

@@ -12,6 +12,7 @@ import type { Database } from '../../database/connection';
 import { requireBranch, type Actor } from '../../support/access';
 import { mapPage, newestFirst, oldestFirst, readPage } from '../../support/paging';
 import { addTime } from '../../support/time';
+import { isNotErased } from '../customers/read';
 import { runsAtAny } from '../programs/read';
 import { hideOtherBranch, selectRewards, statusAt } from './read';
 
@@ -29,9 +30,7 @@ function hasStatus(status: RewardStatus, now: Instant) {
 
 function selectListedRewards(database: Database, actor: Actor, filter: Partial<RewardsQuery>, now: Instant) {
   let rewards = selectRewards(database, actor, now)
-    .innerJoin('customers', 'customers.id', 'rewards.customerId')
-    .select(['customers.displayName as customerName', 'customers.phone as customerPhone'])
-    .where('customers.erasedAt', 'is', null)
+    .where(isNotErased(actor, 'rewards.customerId'))
     .where(runsAtAny('rewards.programId', actor.branchIds));
   if (filter.status) rewards = rewards.where(hasStatus(filter.status, now));
   if (filter.branchId) rewards = rewards.where(isEarnedAt([requireBranch(actor, filter.branchId).id]));
@@ -49,7 +48,9 @@ export async function listRewards(
   actor: Actor,
   query: RewardsQuery,
 ): Promise<Page<ListedReward>> {
-  const rewards = selectListedRewards(context.database, actor, query, context.clock());
+  const rewards = selectListedRewards(context.database, actor, query, context.clock())
+    .innerJoin('customers', 'customers.id', 'rewards.customerId')
+    .select(['customers.displayName as customerName', 'customers.phone as customerPhone']);
   const page = await readPage(rewards, query, orderingFor(query));
   return mapPage(page, (reward) => hideOtherBranch(actor, reward));
 }
