@@ -11,16 +11,24 @@ export const toJson = <Value>(value: Value) => sql<Value>`${JSON.stringify(value
 
 const containing = (spelling: string) => `%${spelling.replace(/[\\%_]/g, '\\$&')}%`;
 
-/** One pattern for all the spellings: PostgreSQL would add up the matches of several, and expect too many. */
-function containsAny(column: string, spellings: string[]) {
-  const [first = '', ...others] = spellings;
-  if (others.length === 0) return sql`${sql.ref(column)} like ${containing(first)}`;
-  return sql`${sql.ref(column)} ~ ${spellings.map(escapeRegExp).join('|')}`;
+function likeAny(column: string, spellings: string[]) {
+  const alternatives = spellings.map((spelling) => sql`${sql.ref(column)} like ${containing(spelling)}`);
+  return sql`(${sql.join(alternatives, sql` or `)})`;
 }
+
+/**
+ * Slower to test than `like`, but PostgreSQL adds up the matches of each `like`. Over several words that
+ * error multiplies, until it walks every row in search of a rare name.
+ */
+const asOnePattern = (column: string, spellings: string[]) =>
+  sql`${sql.ref(column)} ~ ${spellings.map(escapeRegExp).join('|')}`;
 
 /** Matches a column written with `searchTextOf`. Nothing typed matches every row. */
 export function matchesTyped(column: string, typed = '') {
-  const wordMatches = searchTerms(typed).map((spellings) => containsAny(column, spellings));
+  const words = searchTerms(typed);
+  const wordMatches = words.map((spellings) =>
+    words.length > 1 && spellings.length > 1 ? asOnePattern(column, spellings) : likeAny(column, spellings),
+  );
   return sql<boolean>`(${sql.join([sql`true`, ...wordMatches], sql` and `)})`;
 }
 

@@ -67,7 +67,7 @@ it.each([
   expect((await cafe.staff.get('/cards', { search })).body.items).toMatchObject([{ id: card.id }]);
 });
 
-it.each(['%', 'ə|', 'ə.*', 'ə(', '***ə', 'ə\\'])(
+it.each(['%', 'a ə|', 'a ə.*', 'a ə(', 'a ***ə', 'a ə\\'])(
   'treats the signs in a search for "%s" as text',
   async (search) => {
     const cafe = await createCafe();
